@@ -37,6 +37,21 @@ function createConfig(host: string): object {
   };
 }
 
+/** Isolates the CLI from other stacks, from the developer's Firebase login and from the internet. */
+async function createCliEnvironment(temporaryDirectory: string): Promise<NodeJS.ProcessEnv> {
+  const settingsPath = path.join(temporaryDirectory, 'configstore', 'firebase-tools.json');
+  await mkdir(path.dirname(settingsPath));
+  // The CLI downloads its message of the day unless its settings hold a recent one.
+  await writeFile(settingsPath, JSON.stringify({ motd: { fetched: Date.now() } }));
+  return {
+    ...process.env,
+    TMPDIR: temporaryDirectory,
+    XDG_CONFIG_HOME: temporaryDirectory,
+    NO_UPDATE_NOTIFIER: '1',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  };
+}
+
 function waitUntilReady({ child, exited }: ProcessService, logPath: string): Promise<void> {
   const log = createWriteStream(logPath);
   return new Promise((resolve, reject) => {
@@ -61,11 +76,10 @@ export async function startEmulators(options: EmulatorOptions): Promise<ProcessS
     args.push('--import', dataDirectory, '--export-on-exit');
   }
 
-  // The CLI finds its hub through a file in the temporary directory, so each stack needs its own.
   const temporaryDirectory = await mkdtemp(path.join(os.tmpdir(), 'dosetail-'));
   const emulators = startProcess('firebase', args, {
     cwd: stackDirectory,
-    env: { ...process.env, TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: '120', CI: 'true' },
+    env: await createCliEnvironment(temporaryDirectory),
     stdio: ['ignore', 'pipe', 'pipe'],
     // A second SIGINT aborts the data export, so the terminal's Ctrl-C must not reach the CLI directly.
     detached: true,
