@@ -1,0 +1,3 @@
+export { Illustration } from './Illustration';
+export { Logo } from './Logo';
+export { PetFace } from './PetFace';

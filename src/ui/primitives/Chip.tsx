@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '../theme';
+import { useChoiceStyles, type SingleChoiceProps } from './choice';
+import { Icon, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconComponent;
+  role?: 'button' | 'radio' | 'checkbox';
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({ label, selected = false, icon, role = 'button', style, ...props }: ChipProps): ReactElement {
+  const choiceStyles = useChoiceStyles();
+  const color = selected ? 'accent' : 'textSubtle';
+  return (
+    <Pressable
+      role={role}
+      aria-label={props['aria-label'] ?? label}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={props.onPress}
+      style={[choiceStyles.option, styles.chip, selected && choiceStyles.selected, style]}
+    >
+      {icon && <Icon icon={icon} size="sm" color={color} />}
+      <Text variant="bodyStrong" color={color} align="center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+function renderRadioChips<Value>({ options, value, onChange }: SingleChoiceProps<Value>, style?: ViewStyle): ReactNode {
+  return options.map(({ value: optionValue, ...option }) => (
+    <Chip
+      key={String(optionValue)}
+      {...option}
+      role="radio"
+      selected={optionValue === value}
+      onPress={() => onChange(optionValue)}
+      style={style}
+    />
+  ));
+}
+
+/** One choice among chips that wrap, or with `scroll` stay on one line that bleeds into the screen's gutters. */
+export function ChipGroup<Value>(props: SingleChoiceProps<Value> & { scroll?: boolean }): ReactElement {
+  const chips = (
+    <Row role="radiogroup" aria-label={props['aria-label']} gap="sm" wrap={!props.scroll}>
+      {renderRadioChips(props)}
+    </Row>
+  );
+  if (!props.scroll) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+/** One choice among two to four options that share the full width. They wrap when large text needs it. */
+export function SegmentedControl<Value>(props: SingleChoiceProps<Value>): ReactElement {
+  return (
+    <Row role="radiogroup" aria-label={props['aria-label']} gap="sm" align="stretch" wrap>
+      {renderRadioChips(props, styles.segment)}
+    </Row>
+  );
+}
+
+interface MultiChipGroupProps<Value> extends Pick<SingleChoiceProps<Value>, 'aria-label' | 'options'> {
+  values: readonly Value[];
+  /** Receives the selected values in the order of `options`. */
+  onChange: (values: Value[]) => void;
+}
+
+export function MultiChipGroup<Value>({
+  options,
+  values,
+  onChange,
+  ...props
+}: MultiChipGroupProps<Value>): ReactElement {
+  const toggleValue = (toggledValue: Value): void =>
+    onChange(options.map(({ value }) => value).filter((value) => values.includes(value) !== (value === toggledValue)));
+  return (
+    <Row role="group" {...props} gap="sm" wrap>
+      {options.map(({ value, ...option }) => (
+        <Chip
+          key={String(value)}
+          {...option}
+          role="checkbox"
+          selected={values.includes(value)}
+          onPress={() => toggleValue(value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  scrollContent: { paddingHorizontal: spacing.gutter },
+});

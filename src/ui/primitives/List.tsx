@@ -1,0 +1,110 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { artworkColors, sizes, spacing, useTheme, type Tone, type ToneColors } from '../theme';
+import { Card } from './Card';
+import { Icon, IconBadge, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
+import { Divider, Stack } from './Stack';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Right-aligned text, such as the current setting. */
+  value?: string;
+  icon?: IconComponent;
+  /** The icon's color. `danger` also colors the title. */
+  tone?: Tone | ToneColors;
+  /** Replaces the icon, with an avatar for example. */
+  leading?: ReactNode;
+  /** Replaces the chevron. It may be a control only if the row has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, value, icon, tone, leading, trailing, onPress, disabled } = props;
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      <Stack flex gap="none">
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text color="textSubtle" tabular>
+              {value}
+            </Text>
+          )}
+        </View>
+        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+      </Stack>
+      {trailing ?? (onPress && <Icon icon={ChevronRight} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  const label = props['aria-label'] ?? [title, value, subtitle].filter(Boolean).join(', ');
+  return (
+    <Pressable aria-label={label} onPress={onPress} disabled={disabled} style={styles.row}>
+      {content}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'disabled' | 'aria-label'
+> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const control = (
+    <Switch
+      aria-label={rowProps['aria-label'] ?? rowProps.title}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      hitSlop={spacing.md}
+      trackColor={{ false: tones.neutral.border, true: colors.accent }}
+      thumbColor={artworkColors.highlight}
+    />
+  );
+  return <ListRow {...rowProps} trailing={control} />;
+}
+
+/** A card of rows with a divider between each two. */
+export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card padding="none" gap="none">
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget + spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+});

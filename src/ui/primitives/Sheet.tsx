@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radii, sizes, spacing } from '../theme';
+import { Appear } from './Appear';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { ToastOutlet } from './Toast';
+
+const DISMISS_DISTANCE = 96;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** An avatar or icon before the title. */
+  leading?: ReactNode;
+  /** Stays under the body and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The layout of a transparent modal route: a bottom panel as tall as its content, which scrolls when it overflows. */
+export function Sheet({ title, subtitle, leading, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  // A second press during the closing animation must not close the route underneath.
+  const closeSheet = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      dragOffset.set(withTiming(0));
+      if (translationY > DISMISS_DISTANCE) closeSheet();
+    });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
+      <Backdrop onPress={closeSheet} />
+      <View style={[styles.spacer, { minHeight: insets.top + spacing.xl }]} />
+      <Animated.View style={[styles.dragContainer, dragStyle]}>
+        <Appear
+          animation="slide"
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={closeSheet}
+          style={[styles.panel, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.handle} />
+          <Row gap="none" align="flex-start" style={styles.header}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.titleArea}>
+                {leading}
+                <Stack flex gap="none">
+                  <Text variant="subheading" role="heading">
+                    {title}
+                  </Text>
+                  {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+                </Stack>
+              </View>
+            </GestureDetector>
+            <IconButton icon={X} aria-label="Close" onPress={closeSheet} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {!!footer && (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
+        </Appear>
+      </Animated.View>
+      <View style={[styles.toastAnchor, { top: insets.top }]}>
+        <ToastOutlet />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  container: { flex: 1 },
+  spacer: { flexGrow: 1, pointerEvents: 'none' },
+  // The toast goes to the top of the screen, where it covers none of the sheet's buttons.
+  toastAnchor: { position: 'absolute', left: 0, right: 0, height: 2 * sizes.touchTarget, pointerEvents: 'box-none' },
+  dragContainer: { flexShrink: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: sizes.outline,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: tones.neutral.border,
+  },
+  header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm, paddingBottom: spacing.sm },
+  titleArea: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  body: { flexGrow: 0 },
+  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+}));
