@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DoseAddress } from '../../domain/doses/doseEntry';
 import type { MetricType } from '../../domain/metrics/metric';
@@ -48,3 +48,6 @@ export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStac
   RootStackParamList,
   RouteName
 >;
+
+/** The type argument of `useNavigation` in a tab or a component. */
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

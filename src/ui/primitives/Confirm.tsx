@@ -7,6 +7,7 @@ import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 const MAX_DIALOG_WIDTH = 380;
@@ -78,6 +79,7 @@ function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean)
             <Button label={cancelLabel} variant="secondary" onPress={cancel} />
           </Stack>
         </ScrollView>
+        <TapShield />
       </Appear>
     </View>
   );

@@ -11,6 +11,7 @@ import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
@@ -87,6 +88,7 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
       <View style={[styles.toastAnchor, { top: insets.top }]}>
         <ToastOutlet />
       </View>
+      <TapShield />
     </KeyboardAvoidingView>
   );
 }

@@ -8,6 +8,7 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 import { Appear } from './Appear';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
@@ -81,6 +82,7 @@ export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): Reac
             }}
           />
         )}
+        <TapShield />
       </Appear>
     </View>
   );

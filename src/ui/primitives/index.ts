@@ -19,6 +19,7 @@ export { Sheet } from './Sheet';
 export { Divider, Row, Stack } from './Stack';
 export { EmptyState, ErrorState, LoadingState, LockedState } from './StateViews';
 export { Stepper } from './Stepper';
+export { TapShield } from './TapShield';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { ToastProvider, useToast } from './Toast';

@@ -1,0 +1,40 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DoseEntry } from '../../domain/doses/doseEntry';
+import { describeEntry } from '../../domain/doses/doseText';
+import { useAppState, useFormatter, useHouseholdSelector } from '../hooks';
+import { Icon, Row, Text } from '../primitives';
+import { MemberAvatar } from './MemberAvatar';
+
+/** True while the entry, or a later edit of it, is in the queue. */
+export function useIsEntryUnsynced({ logId }: DoseEntry): boolean {
+  return useAppState(({ pendingChanges }) =>
+    pendingChanges.some(({ payload }) => ('logId' in payload ? payload.logId : payload.changeId) === logId),
+  );
+}
+
+/** The author's avatar and "Given by Ana at 08:02", with a mark while the entry is unsynced. */
+export function LoggedStatus({ entry }: { entry: DoseEntry }): ReactElement {
+  const formatter = useFormatter();
+  const description = useHouseholdSelector((data) => describeEntry(data, entry, formatter));
+  const isUnsynced = useIsEntryUnsynced(entry);
+  return (
+    <Row gap="sm">
+      <MemberAvatar userId={entry.byUserId} size={24} />
+      <Text variant="secondaryStrong" color={entry.action === 'given' ? 'success' : 'textSubtle'} style={styles.text}>
+        {description}
+      </Text>
+      {isUnsynced && (
+        <View accessible role="img" aria-label="Not synced yet">
+          <Icon icon={CloudUpload} size="xs" />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});
