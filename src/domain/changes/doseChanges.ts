@@ -1,4 +1,4 @@
-import { getDoseSlot, listDoseEntries } from '../doses/dose';
+import { getDoseSlot, getLoggedAction, listDoseEntries } from '../doses/dose';
 import { type DoseEntry, type DoseReport, isSameDose } from '../doses/doseEntry';
 import { getSlotId } from '../doses/slots';
 import { isLive } from '../fields';
@@ -70,7 +70,8 @@ function logDose(context: DoseContext, change: ChangeOfType<'logDose'>, logId: s
     deviceId: change.deviceId,
     serverReceivedAt: nowMs,
     stockDeducted: 0,
-    answer: storedLog ? change.answer : null,
+    // "I gave it" after a Skip does not confirm a second dose if that Skip is later corrected to Given.
+    answer: getLoggedAction(entries) === 'given' ? change.answer : null,
   };
   const writes = getDoseWrites(context, [...entries, entry]);
   // With an answer, the author already knew of the first log.

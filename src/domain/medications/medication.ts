@@ -75,25 +75,29 @@ export function getMedicationStatus(medication: Medication, today: LocalDate): M
   return lastDate !== null && lastDate < today ? 'ended' : 'active';
 }
 
+function isLaterOnWallClock(first: EffectiveFrom, second: EffectiveFrom): boolean {
+  return `${first.date}T${first.time}` > `${second.date}T${second.time}`;
+}
+
 /**
  * Appends `newVersion`, keeping the versions in wall-clock order. An offline edit that arrives after a newer one takes
- * effect with it. A version dated after `nowMs`, from a phone with a wrong clock, is replaced so that it cannot delay
- * this one.
+ * effect with it. A version that is later only because its phone's clock or zone was ahead is replaced, so that it
+ * cannot delay this edit; `newVersion.schedule` already includes its fields.
  */
 export function appendScheduleVersion(
   versions: ScheduleVersion[],
   newVersion: ScheduleVersion,
   nowMs: number,
 ): ScheduleVersion[] {
-  const latestInstantMs = Math.max(nowMs, newVersion.effectiveFrom.instantMs);
-  const oldestInstantMs = Math.min(nowMs, newVersion.effectiveFrom.instantMs) - SCHEDULE_VERSION_RETENTION_MS;
+  const newFrom = newVersion.effectiveFrom;
+  const oldestInstantMs = Math.min(nowMs, newFrom.instantMs) - SCHEDULE_VERSION_RETENTION_MS;
   const keptVersions = versions.filter(({ effectiveFrom }, index) => {
+    const isNewerEdit = effectiveFrom.instantMs > newFrom.instantMs && effectiveFrom.instantMs <= nowMs;
     const supersededAtMs = versions[index + 1]?.effectiveFrom.instantMs ?? Infinity;
-    return effectiveFrom.instantMs <= latestInstantMs && supersededAtMs > oldestInstantMs;
+    return (isNewerEdit || !isLaterOnWallClock(effectiveFrom, newFrom)) && supersededAtMs > oldestInstantMs;
   });
 
-  const getSortKey = ({ date, time }: EffectiveFrom): string => `${date}T${time}`;
   const previousFrom = keptVersions.at(-1)?.effectiveFrom;
-  const isOutOfOrder = previousFrom && getSortKey(previousFrom) > getSortKey(newVersion.effectiveFrom);
+  const isOutOfOrder = previousFrom && isLaterOnWallClock(previousFrom, newFrom);
   return [...keptVersions, isOutOfOrder ? { ...newVersion, effectiveFrom: previousFrom } : newVersion];
 }
