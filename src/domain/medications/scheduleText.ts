@@ -1,6 +1,7 @@
 import { formatCount, type Formatter } from '../format';
 import { addDays, type LocalDate } from '../time';
-import { type Dosing, getLastDate, listDatedPhases, type Schedule, type TaperPhase } from './schedule';
+import { type Dosing, getLastDate, type Schedule, type TaperPhase } from './schedule';
+import { findNearestPhase } from './taper';
 
 const FIRST_SUNDAY = '2023-01-01';
 
@@ -52,11 +53,10 @@ export function describeSchedule(schedule: Schedule, formatter: Formatter): stri
 
 /** Like `describeSchedule`, but a taper shows only the phase of `today`, or the nearest one. */
 export function summarizeSchedule(schedule: Schedule, today: LocalDate, formatter: Formatter): string {
-  const datedPhases = listDatedPhases(schedule);
-  const datedPhase = datedPhases.find(({ endDate }) => today <= endDate) ?? datedPhases.at(-1);
-  if (!datedPhase) return describeSchedule(schedule, formatter);
-  const { phase } = datedPhase;
-  const positionText = `phase ${datedPhases.indexOf(datedPhase) + 1} of ${datedPhases.length}`;
+  const nearestPhase = findNearestPhase(schedule, today);
+  if (!nearestPhase) return describeSchedule(schedule, formatter);
+  const { phase, index } = nearestPhase;
+  const positionText = `phase ${index + 1} of ${schedule.phases?.length}`;
   return `${formatter.formatAmount(phase.doseAmount, schedule.doseUnit)} ${describeTiming(phase, formatter)}, ${positionText}`;
 }
 

@@ -1,0 +1,36 @@
+import type { ScheduledSlot } from '../doses/slots';
+import { listUpcomingSlots } from '../doses/upcomingSlots';
+import { appendScheduleVersion, getCurrentSchedule, getEffectiveFrom } from '../medications/medication';
+import type { Schedule } from '../medications/schedule';
+import { type EditContext, getMedicationEdit } from './medicationEdit';
+import { parseMedicationValues } from './medicationForm';
+import type { MedicationValues } from './medicationValues';
+
+export interface MedicationPreview {
+  schedule: Schedule;
+  nextSlots: ScheduledSlot[];
+}
+
+export interface PreviewContext extends Omit<EditContext, 'initialMedication'> {
+  /** Null for a new medication. */
+  initialMedication: EditContext['initialMedication'] | null;
+  nowMs: number;
+}
+
+const PREVIEW_SLOT_COUNT = 3;
+
+/** Returns the schedule and the next doses as they will be after saving, or null while the schedule is incomplete. */
+export function getMedicationPreview(values: MedicationValues, context: PreviewContext): MedicationPreview | null {
+  const { data, initialMedication, nowMs, timeZone, decimalSeparator } = context;
+  const parsed = parseMedicationValues(values, decimalSeparator);
+  if (!parsed.isScheduleComplete) return null;
+
+  const stored = initialMedication && data.medications[initialMedication.id];
+  const schedule = stored
+    ? { ...getCurrentSchedule(stored), ...getMedicationEdit(values, { ...context, initialMedication }).schedule }
+    : parsed.schedule;
+  const newVersion = { effectiveFrom: getEffectiveFrom(nowMs, timeZone), schedule };
+  const scheduleVersions = appendScheduleVersion(stored?.scheduleVersions ?? [], newVersion, nowMs);
+  const medication = { id: stored?.id ?? 'preview', scheduleVersions };
+  return { schedule, nextSlots: listUpcomingSlots(data, medication, nowMs, timeZone, PREVIEW_SLOT_COUNT) };
+}
