@@ -10,6 +10,7 @@ function formatFunctionsEnvironment(): string {
     `SMTP_URL=${smtpUrl}`,
     'MAIL_FROM="Dosetail <sign-in@dosetail.test>"',
     'SIGN_IN_CODE_SECRET=development-only-sign-in-code-secret',
+    'LOG_DOSE_MIN_INSTANCES=0',
     `DEV_RELAY_URL=${relayUrl}`,
   ].join('\n');
 }

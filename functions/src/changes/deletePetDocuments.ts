@@ -1,0 +1,17 @@
+import { getReference } from '../database/collections';
+import { buildQuery, QUERY_DEFINITIONS } from '../database/queries';
+import { deleteChunk, repeatTransaction } from '../database/transactions';
+
+/** Erases a deleted pet's medications and history. It does nothing unless the pet is a tombstone of `householdId`. */
+export async function deletePetDocuments(householdId: string, petId: string): Promise<void> {
+  const pet = (await getReference('pets', petId).get()).data();
+  if (pet?.householdId !== householdId || pet.deletedAt === null) return;
+
+  const queries = [
+    ...QUERY_DEFINITIONS.byPet.collections.map((collection) => buildQuery('byPet', collection, { householdId, petId })),
+    buildQuery('byStoredLogPet', 'processedChanges', { householdId, 'result.storedLog.petId': petId }),
+  ];
+  await repeatTransaction(async (transaction) =>
+    (await deleteChunk(transaction, queries)) > 0 ? 'incomplete' : 'complete',
+  );
+}

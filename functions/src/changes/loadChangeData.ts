@@ -1,0 +1,121 @@
+import { uniq, uniqBy } from 'es-toolkit/array';
+import { type DocumentSnapshot, getFirestore, type Transaction } from 'firebase-admin/firestore';
+
+import type { Change, ChangeType } from '../../../src/domain/changes/change';
+import { getMembershipId } from '../../../src/domain/household';
+import {
+  createHouseholdData,
+  type DocumentSet,
+  type HouseholdData,
+  mergeDocuments,
+} from '../../../src/domain/householdData';
+import { getReference, type ProcessedChange, selectDocuments } from '../database/collections';
+import { collectDocuments, combineDocuments, filterByHousehold, listDocuments } from '../database/documentSets';
+import { buildQuery, fetchDocuments } from '../database/queries';
+import {
+  authorizeMember,
+  createNotMemberRefusal,
+  fetchPlanUsageDocuments,
+  readRevision,
+} from '../households/lockHousehold';
+
+/** The changes that a plan limit can refuse. They need every pet, medication and membership. */
+const PLAN_LIMITED_TYPES: ChangeType[] = ['createPet', 'createMedication', 'updateMedication', 'createMetric'];
+
+export interface ChangeBatch {
+  householdId: string;
+  userId: string;
+  changes: Change[];
+}
+
+export interface ChangeData {
+  data: HouseholdData;
+  revision: number;
+  /** The markers of the changes that were processed before. */
+  markers: ProcessedChange[];
+  /** The paths of the addressed documents that belong to another household. */
+  foreignPaths: string[];
+}
+
+export function getMarkerId(householdId: string, changeId: string): string {
+  return `${householdId}_${changeId}`;
+}
+
+/**
+ * Returns the paths of the documents that `change` names, or may create under an id that the client chose. The id of a
+ * dose entry starts with its medication's id, so the medication's path covers it.
+ */
+export function listAddressedPaths(change: Change): string[] {
+  return [
+    ...('petId' in change ? [`pets/${change.petId}`] : []),
+    ...('medicationId' in change ? [`medications/${change.medicationId}`] : []),
+    ...('metricId' in change ? [`metrics/${change.metricId}`] : []),
+    ...(change.type === 'updateMetric' ? [`metrics/${change.changeId}`] : []),
+  ];
+}
+
+async function fetchDoseEntries(householdId: string, changes: Change[]): Promise<DocumentSet> {
+  const filters = uniqBy(
+    changes
+      .filter((change) => 'doseTimeId' in change)
+      .map(({ medicationId, date }) => ({ householdId, medicationId, date })),
+    ({ medicationId, date }) => `${medicationId}_${date}`,
+  );
+  const snapshots = await Promise.all(
+    filters.flatMap((filter) => [
+      buildQuery('byDoseDate', 'doseLogs', filter).get(),
+      buildQuery('byDoseDate', 'doseConflicts', filter).get(),
+    ]),
+  );
+  return collectDocuments(snapshots.flatMap(({ docs }): DocumentSnapshot[] => docs));
+}
+
+/** A deleted pet's documents exist until its cascade ends, and must not be changed meanwhile. */
+async function fetchDeletedPets({ medications = [], metrics = [] }: DocumentSet): Promise<DocumentSet> {
+  const references = uniq([...medications, ...metrics].map(({ petId }) => petId)).map((id) => getReference('pets', id));
+  if (references.length === 0) return {};
+  const snapshots = await getFirestore().getAll(...references, { fieldMask: ['deletedAt'] });
+  const deletedReferences = snapshots.filter((snapshot) => snapshot.get('deletedAt')).map(({ ref }) => ref);
+  return deletedReferences.length === 0 ? {} : collectDocuments(await getFirestore().getAll(...deletedReferences));
+}
+
+async function fetchPlanLimitDocuments(householdId: string, changes: Change[]): Promise<DocumentSet> {
+  if (!changes.some(({ type }) => PLAN_LIMITED_TYPES.includes(type))) return {};
+  const [documents, memberships] = await Promise.all([
+    fetchPlanUsageDocuments(householdId),
+    fetchDocuments(buildQuery('byHousehold', 'memberships', { householdId })),
+  ]);
+  return { ...documents, memberships };
+}
+
+/** Authorizes the member and loads what `changes` need in two round trips: documents by id, then queries. */
+export async function loadChangeData(transaction: Transaction, batch: ChangeBatch): Promise<ChangeData> {
+  const { householdId, userId, changes } = batch;
+  const paths = uniq([
+    `memberships/${getMembershipId(householdId, userId)}`,
+    ...changes.map(({ changeId }) => `processedChanges/${getMarkerId(householdId, changeId)}`),
+    ...changes.flatMap(listAddressedPaths),
+  ]);
+  const references = paths.map((path) => getFirestore().doc(path));
+  const { household, revision, snapshots } = await readRevision(transaction, householdId, references);
+  if (!household) throw createNotMemberRefusal(householdId);
+
+  const addressedDocuments = collectDocuments(snapshots);
+  const ownDocuments = filterByHousehold(addressedDocuments, householdId);
+  authorizeMember(mergeDocuments(createHouseholdData(household), ownDocuments), userId);
+
+  const relatedDocuments = await Promise.all([
+    fetchPlanLimitDocuments(householdId, changes),
+    fetchDoseEntries(householdId, changes),
+    fetchDeletedPets(ownDocuments),
+  ]);
+  return {
+    // `ownDocuments` comes last, so that an addressed pet has its photo.
+    data: mergeDocuments(createHouseholdData(household), combineDocuments(...relatedDocuments, ownDocuments)),
+    revision,
+    markers: selectDocuments(snapshots, 'processedChanges'),
+    foreignPaths: listDocuments(addressedDocuments)
+      .filter(({ document }) => document.householdId !== householdId)
+      .map(({ path }) => path),
+  };
+}

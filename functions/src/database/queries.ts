@@ -1,0 +1,50 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { getCollection, type StoredCollectionName, type StoredDocuments } from './collections';
+
+/** Every query of the server: equality on all of `fields`. A test compares it with `firestore.indexes.json`. */
+export const QUERY_DEFINITIONS = {
+  byHousehold: {
+    collections: [
+      'memberships',
+      'invites',
+      'pets',
+      'medications',
+      'doseLogs',
+      'doseConflicts',
+      'metrics',
+      'processedChanges',
+      'receipts',
+    ],
+    fields: ['householdId'],
+  },
+  byPet: { collections: ['medications', 'doseLogs', 'doseConflicts', 'metrics'], fields: ['householdId', 'petId'] },
+  byDoseDate: { collections: ['doseLogs', 'doseConflicts'], fields: ['householdId', 'medicationId', 'date'] },
+  byAuthor: { collections: ['doseLogs', 'doseConflicts', 'metrics'], fields: ['householdId', 'byUserId'] },
+  byStoredLogPet: { collections: ['processedChanges'], fields: ['householdId', 'result.storedLog.petId'] },
+  byStoredLogAuthor: { collections: ['processedChanges'], fields: ['householdId', 'result.storedLog.byUserId'] },
+  byUser: { collections: ['memberships'], fields: ['userId'] },
+  byEmail: { collections: ['users'], fields: ['email'] },
+} as const satisfies Record<string, { collections: readonly StoredCollectionName[]; fields: readonly string[] }>;
+
+type Definitions = typeof QUERY_DEFINITIONS;
+
+export function buildQuery<Name extends keyof Definitions, Collection extends Definitions[Name]['collections'][number]>(
+  name: Name,
+  collection: Collection,
+  values: Record<Definitions[Name]['fields'][number], string>,
+): Query<StoredDocuments[Collection]> {
+  const fields: readonly Definitions[Name]['fields'][number][] = QUERY_DEFINITIONS[name].fields;
+  return fields.reduce<Query<StoredDocuments[Collection]>>(
+    (query, field) => query.where(field, '==', values[field]),
+    getCollection(collection),
+  );
+}
+
+/**
+ * Runs `query` outside any transaction. Within one, call it after reading the household's revision: every write to the
+ * household also writes the revision, so the transaction commits only if the result is still current.
+ */
+export async function fetchDocuments<Document>(query: Query<Document>): Promise<Document[]> {
+  return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
