@@ -15,6 +15,7 @@ import { getDoseStatus, listDoseEntries, listDosesOnDate } from '../doses/dose';
 import { type ConflictAnswer, type DoseReport, listDuplicateEntries } from '../doses/doseEntry';
 import { type HouseholdData, mergeDocuments } from '../householdData';
 import { applyChange, applyPendingChanges } from './applyChange';
+import type { ChangeDraft } from './change';
 
 const NOON = '2027-03-08 12:00';
 
@@ -236,7 +237,8 @@ describe('undo and corrections', () => {
     "refuses the owner's %s on a member's log",
     (type) => {
       const data = logMorningDose(buildData(), MEMBER_ID);
-      const change = buildChange({ ...getEntry(data, MEMBER_ID), type, answer: 'sameDose' }, parseInstant(NOON));
+      const draft = { ...getEntry(data, MEMBER_ID), type, answer: 'sameDose' } as ChangeDraft;
+    const change = buildChange(draft, parseInstant(NOON));
 
       expect(applyChange(data, change, OWNER_ID, change.createdAt)).toEqual({ status: 'refused', reason: 'notAuthor' });
     },
