@@ -1,10 +1,7 @@
-import type { Auth } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
-import type { Functions } from 'firebase/functions';
-
 import type { LocaleSettings } from '../domain/format';
 import type { Tier } from '../domain/household';
 import type { LocalDate, LocalTime } from '../domain/time';
+import type { Backend } from './backend/backend';
 import type { NotificationCenter, Push } from './reminders/ports';
 
 export type Unsubscribe = () => void;
@@ -36,12 +33,6 @@ export interface NetworkMonitor {
 export interface AppLifecycle {
   isForeground(): boolean;
   onForeground(listener: () => void): Unsubscribe;
-}
-
-export interface FirebaseServices {
-  auth: Auth;
-  firestore: Firestore;
-  functions: Functions;
 }
 
 export interface Offer {
@@ -123,7 +114,7 @@ export interface AppDependencies {
   storage: KeyValueStorage;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
-  firebase: FirebaseServices;
+  backend: Backend;
   notifications: NotificationCenter;
   push: Push;
   billing: Billing;
