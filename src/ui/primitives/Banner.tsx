@@ -1,14 +1,18 @@
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '../theme';
 import { Button, IconButton, type ButtonAction } from './Button';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Row, Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
+
+/** A single short action sits beside the text, if that leaves the text this much width. */
+const CONTENT_MIN_WIDTH = 208;
 
 export interface BannerProps {
   title: string;
@@ -22,9 +26,11 @@ export interface BannerProps {
 
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, tone = 'accent', icon = Info, actions = [], onDismiss, children } = props;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = actions.length === 1 && !onDismiss ? CONTENT_MIN_WIDTH * fontScale : '100%';
   return (
-    <Card tone={tone} padding="md">
-      <Row align="flex-start">
+    <Card tone={tone} padding="md" gap="sm" style={styles.card}>
+      <Row align="flex-start" style={[styles.content, { flexBasis }]}>
         <Icon icon={icon} color={tone === 'neutral' ? 'textSubtle' : tone} />
         <Stack flex gap="xs" aria-live="polite">
           <Text variant="bodyStrong">{title}</Text>
@@ -37,18 +43,17 @@ export function Banner(props: BannerProps): ReactElement {
           </View>
         )}
       </Row>
-      {actions.length > 0 && (
-        <Row gap="sm" wrap>
-          {actions.map((action) => (
-            <Button key={action.label} {...action} variant="secondary" style={styles.action} />
-          ))}
-        </Row>
-      )}
+      {actions.map((action) => (
+        <Button key={action.label} {...action} variant="secondary" style={styles.action} />
+      ))}
+      {(actions.length > 0 || onDismiss) && <TapShield />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  content: { flexGrow: 1000, flexShrink: 1 },
   dismiss: { margin: -spacing.md, marginBottom: -spacing.lg },
   action: { flexGrow: 1 },
 });

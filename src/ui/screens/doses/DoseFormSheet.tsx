@@ -1,0 +1,128 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { DoseAction, DoseReport } from '../../../domain/doses/doseEntry';
+import { getHistoryWindow } from '../../../domain/plans';
+import { DateField, TimeField } from '../../components';
+import { useClient, useFormatter, usePlan, useToday } from '../../hooks';
+import {
+  Button,
+  FormTextField,
+  Row,
+  SegmentedControl,
+  Sheet,
+  useDiscardGuard,
+  type ChoiceOption,
+} from '../../primitives';
+import { createDoseFormSchema, getDoseFormValues } from './doseForm';
+
+const ACTION_OPTIONS: ChoiceOption<DoseAction>[] = [
+  { value: 'given', label: 'Given' },
+  { value: 'skipped', label: 'Skipped' },
+];
+
+export type SheetHeader = Pick<ComponentProps<typeof Sheet>, 'title' | 'subtitle' | 'leading'>;
+
+interface DoseFormSheetProps {
+  header: SheetHeader;
+  initialReport: DoseReport;
+  plannedAmount: number;
+  doseUnit: string;
+  canSkip: boolean;
+  /** Resolves to whether the report was stored. */
+  onSave: (report: DoseReport) => Promise<boolean>;
+  /** Replaces closing the sheet after a save. */
+  onSaved?: () => void;
+  children?: ReactNode;
+}
+
+/** The action, real time, amount and note of a new or corrected entry. */
+export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
+  const { header, initialReport, plannedAmount, doseUnit, canSkip, onSave, onSaved, children } = props;
+  const navigation = useNavigation();
+  const { clock } = useClient().dependencies;
+  const formatter = useFormatter();
+  const { startDate, endDate } = getHistoryWindow(usePlan(), useToday());
+  const { control, handleSubmit, formState, clearErrors } = useForm({
+    defaultValues: getDoseFormValues(initialReport, formatter),
+    resolver: zodResolver(createDoseFormSchema(initialReport, formatter, () => clock.getNowMs())),
+  });
+  const action = useWatch({ control, name: 'action' });
+  const allowLeave = useDiscardGuard(formState.isDirty);
+
+  const saveReport = handleSubmit(async (report) => {
+    if (!(await onSave(report))) return;
+    allowLeave();
+    (onSaved ?? navigation.goBack)();
+  });
+
+  return (
+    <Sheet {...header} footer={<Button label="Save" loading={formState.isSubmitting} onPress={saveReport} />}>
+      {children}
+      {canSkip && (
+        <Controller
+          control={control}
+          name="action"
+          render={({ field }) => (
+            <SegmentedControl
+              aria-label="What happened"
+              options={ACTION_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+      <Row align="flex-start" wrap>
+        <Controller
+          control={control}
+          name="date"
+          render={({ field }) => (
+            <DateField
+              label="Date"
+              value={field.value}
+              onChange={(date) => {
+                field.onChange(date);
+                clearErrors('time');
+              }}
+              minDate={startDate}
+              maxDate={endDate}
+              style={styles.pickerField}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="time"
+          render={({ field, fieldState }) => (
+            <TimeField
+              label="Time"
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+              style={styles.pickerField}
+            />
+          )}
+        />
+      </Row>
+      {action === 'given' && (
+        <FormTextField
+          control={control}
+          name="amount"
+          label="Amount"
+          keypad="fraction"
+          suffix={doseUnit}
+          hint={`Planned: ${formatter.formatAmount(plannedAmount, doseUnit)}`}
+        />
+      )}
+      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickerField: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,50 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { formatCount } from '../../../domain/format';
+import { useAppState } from '../../hooks';
+import { Icon, Row, Stack, Text } from '../../primitives';
+
+/** A change that syncs within this time shows no banner, which would otherwise flash on every tap. */
+const SYNC_GRACE_MS = 1500;
+
+export function useIsSyncBannerVisible(): boolean {
+  const isOffline = useAppState((state) => state.isOffline);
+  const hasPendingChanges = useAppState(({ pendingChanges }) => pendingChanges.length > 0);
+  const [isSlow, setIsSlow] = useState(false);
+  if (isSlow && !hasPendingChanges) setIsSlow(false);
+  if (!isSlow && hasPendingChanges && isOffline) setIsSlow(true);
+
+  useEffect(() => {
+    if (!hasPendingChanges) return undefined;
+    const timeout = setTimeout(() => setIsSlow(true), SYNC_GRACE_MS);
+    return () => clearTimeout(timeout);
+  }, [hasPendingChanges]);
+
+  return isOffline || isSlow;
+}
+
+/** Sits under the list, so that its coming and going moves no dose. */
+export function SyncBanner(): ReactElement {
+  const isOffline = useAppState((state) => state.isOffline);
+  const changeCount = useAppState(({ pendingChanges }) => pendingChanges.length);
+  return (
+    <Row aria-live="polite">
+      <Icon icon={isOffline ? CloudOff : CloudUpload} color={isOffline ? 'warning' : 'accent'} />
+      <Stack flex gap="none">
+        <Row gap="none" justify="space-between" wrap>
+          {isOffline && <Text variant="secondaryStrong">{"You're offline"}</Text>}
+          {changeCount > 0 && (
+            <Text variant="secondaryStrong" color={isOffline ? 'warning' : 'text'}>
+              {`${formatCount(changeCount, 'change')} waiting`}
+            </Text>
+          )}
+        </Row>
+        <Text variant="secondary">
+          {isOffline ? "Doses that others log won't show yet." : 'Saved on this phone, and being sent.'}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,107 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { listDosesOnDate } from '../../../domain/doses/dose';
+import { countDoses, RECENT_DAY_COUNT, type DoseCounts } from '../../../domain/doses/today';
+import type { HouseholdData } from '../../../domain/householdData';
+import { getHistoryWindow } from '../../../domain/plans';
+import { addDays, countDaysBetween, listDates, type LocalDate } from '../../../domain/time';
+import { useFormatter, useHistory, usePlan, useToday } from '../../hooks';
+import { Pressable, Text } from '../../primitives';
+import { createStyles, radii, sizes, spacing } from '../../theme';
+import { describeCounts } from './countText';
+import { DayRing } from './DayRing';
+
+const NO_COUNTS: DoseCounts = { total: 0, given: 0, skipped: 0, missed: 0, due: 0 };
+
+interface DayButtonProps {
+  date: LocalDate;
+  /** Null while the day's entries are not loaded. */
+  counts: DoseCounts | null;
+  isSelected: boolean;
+  onSelect: (date: LocalDate) => void;
+}
+
+const DayButton = memo(function DayButton({ date, counts, isSelected, onSelect }: DayButtonProps): ReactElement {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const dateText = formatter.formatDate(date, 'long');
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={counts ? `${dateText}: ${describeCounts(counts)}` : dateText}
+      onPress={() => onSelect(date)}
+      style={[styles.day, isSelected && styles.selectedDay]}
+    >
+      <Text
+        variant="caption"
+        color={isSelected ? 'accent' : 'textSubtle'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {formatter.formatDate(date, 'weekday')}
+      </Text>
+      <DayRing counts={counts ?? NO_COUNTS} size={34} strokeWidth={3}>
+        <Text variant="secondaryStrong" tabular allowFontScaling={false}>
+          {Number(date.slice(8))}
+        </Text>
+      </DayRing>
+    </Pressable>
+  );
+}, isEqual);
+
+interface WeekStripProps {
+  data: HouseholdData;
+  nowMs: number;
+  selectedDate: LocalDate;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** Seven days that contain `selectedDate`, in pages that end on today and stay inside the history window. */
+export const WeekStrip = memo(function WeekStrip({
+  data,
+  nowMs,
+  selectedDate,
+  onSelect,
+}: WeekStripProps): ReactElement {
+  const styles = useStyles();
+  const { timeZone } = useFormatter();
+  const today = useToday();
+  const historyWindow = getHistoryWindow(usePlan(), today);
+  const pageIndex = Math.floor(countDaysBetween(selectedDate, today) / RECENT_DAY_COUNT);
+  const pageStartDate = addDays(today, 1 - (pageIndex + 1) * RECENT_DAY_COUNT);
+  const startDate = pageStartDate < historyWindow.startDate ? historyWindow.startDate : pageStartDate;
+  const range = { startDate, endDate: addDays(startDate, RECENT_DAY_COUNT - 1) };
+  const isLoaded = useHistory(range).status === 'ready';
+
+  return (
+    <View role="radiogroup" aria-label="Day" style={styles.strip}>
+      {listDates(range).map((date) => (
+        <DayButton
+          key={date}
+          date={date}
+          counts={isLoaded ? countDoses(listDosesOnDate(data, date, timeZone), nowMs) : null}
+          isSelected={date === selectedDate}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  // Seven touch targets need part of the gutters on a narrow phone.
+  strip: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: sizes.outline,
+    borderColor: 'transparent',
+  },
+  selectedDay: { backgroundColor: tones.accent.tint, borderColor: colors.accent },
+}));
