@@ -1,3 +1,5 @@
+import type { CallableResponses } from '../../src/domain/api';
+
 const RECONNECT_DELAY_MS = 1000;
 
 export interface RelayedMail {
@@ -25,9 +27,9 @@ export function fetchLastMail(relayUrl: string, address = ''): Promise<RelayedMa
   return requestRelay(`${relayUrl}/mail?address=${encodeURIComponent(address)}`);
 }
 
-/** Returns an Auth emulator custom token for the user with `email`, without a sign-in code. */
-export function fetchCustomToken(relayUrl: string, email: string): Promise<string> {
-  return requestRelay(`${relayUrl}/token?email=${encodeURIComponent(email)}`);
+/** Returns what `verifyCode` would for the existing user with `email`, without a sign-in code. */
+export function fetchSession(relayUrl: string, email: string): Promise<CallableResponses['verifyCode']> {
+  return requestRelay(`${relayUrl}/session?email=${encodeURIComponent(email)}`);
 }
 
 /** Delivers `message` to every current subscriber of `userIds`. */

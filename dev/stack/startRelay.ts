@@ -1,10 +1,9 @@
 import { EventEmitter } from 'node:events';
 import cors from 'cors';
 import express, { type Router } from 'express';
-import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 import type { PushPage, RelayedMail } from '../relay/relayClient';
-import { getAdminApp } from './adminApp';
+import { createSession } from './createSession';
 import { listen, type Service } from './service';
 
 const LONG_POLL_TIMEOUT_MS = 20_000;
@@ -55,10 +54,8 @@ export function startRelay(host: string, port: number, inbox: readonly RelayedMa
     const address = String(request.query.address ?? '').toLowerCase();
     response.json(inbox.findLast((mail) => address === '' || mail.to === address) ?? null);
   });
-  app.get('/token', async (request, response) => {
-    const auth = getAuth(getAdminApp());
-    const user = await auth.getUserByEmail(String(request.query.email));
-    response.json(await auth.createCustomToken(user.uid));
+  app.get('/session', async (request, response) => {
+    response.json(await createSession(String(request.query.email)));
   });
   return listen(app, host, port);
 }

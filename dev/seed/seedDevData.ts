@@ -1,0 +1,13 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { getAdminApp } from '../stack/adminApp';
+import { DEV_HOUSEHOLD_ID } from './accounts';
+import { generateHousehold } from './generateHousehold';
+import { writeHousehold } from './writeHousehold';
+
+/** Writes the typical household, unless an earlier run has saved it. */
+export async function seedDevData(): Promise<void> {
+  const revision = await getFirestore(getAdminApp()).doc(`revisions/${DEV_HOUSEHOLD_ID}`).get();
+  if (revision.exists) return;
+  console.log('Writing the sample household…');
+  await writeHousehold(generateHousehold({ id: DEV_HOUSEHOLD_ID, nowMs: Date.now() }));
+}
