@@ -40,25 +40,25 @@ export type PushRegistration = Omit<DeviceRegistration, 'updatedAt'>;
 
 /** The phone's side of push. The server's side, `sendSilent`, is a dependency of the functions. */
 export interface Push {
-  /** Resolves to null when this build cannot receive a push. */
-  register(userId: string): Promise<PushRegistration | null>;
+  /** Rejects offline, and in a build without push credentials. */
+  register(userId: string): Promise<PushRegistration>;
   unregister(): Promise<void>;
   onSilent(listener: (message: SilentPush) => Promise<void>): Unsubscribe;
 }
 
 /** No method rejects. */
 export interface Reminders {
-  /** May precede the load of the stored data: nothing is cancelled or logged until `status` leaves `loading`. */
-  start(): Promise<void>;
+  /** Idempotent. It may precede the load of the stored data: nothing is cancelled until the data is known. */
+  start(): void;
   stop(): void;
   /** Reads the permission, then makes the OS's notifications match the current state. */
   reconcile(): Promise<void>;
+  /** Loads the stored data if necessary, and reconciles before and after one attempt to synchronize. */
+  refresh(): Promise<void>;
   /** Stores the action, then makes one attempt to upload it. */
   handleResponse(response: NotificationResponse): Promise<void>;
   /** Stores the push and silences its dose, then fetches the changes that it announces. */
   handlePush(message: SilentPush): Promise<void>;
-  /** Stops pushes to this phone. Call it before the Firebase user signs out; offline, it gives up after a timeout. */
-  unregisterDevice(): Promise<void>;
   requestPermission(): Promise<NotificationPermission>;
   /** Resolves to false when the OS refuses the notification. */
   sendTestReminder(): Promise<boolean>;
