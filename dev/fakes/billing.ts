@@ -4,7 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Billing, Offer } from '../../src/data/dependencies';
 import type { Tier } from '../../src/domain/household';
 import { DAY_MS } from '../../src/domain/time';
-import { createFakeReceipt } from './receipt';
+import { formatFakeReceipt } from '../functions/fakeReceipt';
+
+type PaidTier = Exclude<Tier, 'free'>;
 
 const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
 
@@ -21,14 +23,14 @@ export interface FakeBillingState {
   outcome: BillingOutcome;
   delayMs: number;
   /** The latest purchase, which `restore` returns. */
-  subscription: { tier: Tier; receipt: string } | null;
+  subscription: { tier: PaidTier; receipt: string } | null;
 }
 
 export interface FakeBilling extends Billing {
   store: StoreApi<FakeBillingState>;
   configure(settings: Partial<Pick<FakeBillingState, 'outcome' | 'delayMs'>>): void;
   /** Issues a receipt outside `purchase`, as a store does on renewal, and passes it to the listeners. */
-  emitEntitlement(tier: Tier): void;
+  emitEntitlement(tier: PaidTier): void;
 }
 
 /** An in-memory store. Only the dev functions accept its receipts. */
@@ -42,8 +44,9 @@ export function createFakeBilling(): FakeBilling {
     return store.getState().outcome;
   };
 
-  const issueReceipt = (tier: Tier): string => {
-    const receipt = createFakeReceipt(tier, Date.now() + SUBSCRIPTION_PERIOD_MS);
+  const issueReceipt = (tier: PaidTier): string => {
+    const purchaseId = Math.random().toString(36).slice(2);
+    const receipt = formatFakeReceipt({ purchaseId, tier, validUntil: Date.now() + SUBSCRIPTION_PERIOD_MS });
     store.setState({ subscription: { tier, receipt } });
     return receipt;
   };
@@ -54,7 +57,7 @@ export function createFakeBilling(): FakeBilling {
     getOffers: async () => ((await waitForOutcome()) === 'unavailable' ? [] : OFFERS),
     purchase: async (tier) => {
       const outcome = await waitForOutcome();
-      if (outcome === 'failure') return { status: 'failed' };
+      if (outcome === 'failure' || tier === 'free') return { status: 'failed' };
       if (outcome === 'cancelled' || outcome === 'unavailable') return { status: outcome };
       return { status: 'purchased', receipt: issueReceipt(tier) };
     },

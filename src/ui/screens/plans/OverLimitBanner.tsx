@@ -1,0 +1,17 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { getPlanUsage } from '../../../domain/householdData';
+import { useHouseholdSelector, usePlan } from '../../hooks';
+import { Banner, type BannerProps } from '../../primitives';
+import { describeExcess, OVER_LIMIT_CONSEQUENCE } from './planSummary';
+
+/** Names the limit that the household is over, as after an expiry. Renders nothing while it fits its plan. */
+export function OverLimitBanner({ actions }: Pick<BannerProps, 'actions'>): ReactElement | null {
+  const plan = usePlan();
+  const excessText = useHouseholdSelector((data, { nowMs }) => describeExcess(plan, getPlanUsage(data, nowMs)));
+  if (!excessText) return null;
+  return (
+    <Banner tone="warning" icon={TriangleAlert} title={excessText} message={OVER_LIMIT_CONSEQUENCE} actions={actions} />
+  );
+}
