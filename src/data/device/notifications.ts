@@ -46,10 +46,13 @@ async function registerChannelsAndActions(): Promise<void> {
   ]);
 }
 
-/** Android 13 reports `denied` before the first prompt, so `canAskAgain` decides. */
-function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+/**
+ * Android 13 reports the status `denied` before the first prompt, so `canAskAgain` decides. It also reports `granted`
+ * with that status when notifications are switched off in the system settings, where no prompt can help.
+ */
+function toPermission(response: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (response.status === 'granted') return 'granted';
+  return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 function createTrigger({ kind, fireAtMs }: NotificationRequest): Notifications.NotificationTriggerInput {
