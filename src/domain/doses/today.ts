@@ -39,7 +39,7 @@ export function countDoses(doses: Dose[], nowMs: number): DoseCounts {
   return { total: scheduledDoses.length, given: 0, skipped: 0, missed: 0, due: 0, ...countByStatus };
 }
 
-export function isEarlyDose(dose: Dose, nowMs: number): boolean {
+export function isEarlyDose(dose: Pick<Dose, 'scheduledAt'>, nowMs: number): boolean {
   return dose.scheduledAt - nowMs > EARLY_DOSE_MS;
 }
 

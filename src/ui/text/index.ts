@@ -1,6 +1,5 @@
 export { describeChange } from './changeText';
 export { describeDay } from './dateText';
-export { getDecimalErrorMessage } from './decimalText';
 export { DISCLAIMER } from './disclaimer';
 export { getFailureMessage } from './failureText';
 export { RESTRICTION_TEXTS, TIER_NAMES } from './planText';

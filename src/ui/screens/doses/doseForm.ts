@@ -2,11 +2,11 @@ import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import { doseActionSchema, type DoseReport } from '../../../domain/doses/doseEntry';
-import { amountSchema, LIMITS, noteSchema } from '../../../domain/fields';
+import { LIMITS, noteSchema } from '../../../domain/fields';
 import type { Formatter } from '../../../domain/format';
-import { parseDecimal } from '../../../domain/parseDecimal';
+import { AMOUNT_RULE, formatEditableNumber, parseNumberText } from '../../../domain/forms/numberText';
 import { getInstantMs, getLocalDate, getLocalTime } from '../../../domain/time';
-import { getDecimalErrorMessage, getFailureMessage } from '../../text';
+import { getFailureMessage } from '../../text';
 
 const valuesSchema = z.object({
   action: doseActionSchema,
@@ -26,22 +26,18 @@ export function getDoseFormValues(report: DoseReport, formatter: Formatter): Dos
     action: report.action,
     date: getLocalDate(report.actedAt, formatter.timeZone),
     time: getLocalTime(report.actedAt, formatter.timeZone),
-    amount: formatter.formatNumber(report.amount),
+    amount: formatEditableNumber(report.amount, formatter.locale.decimalSeparator),
     note: report.note ?? '',
   };
 }
 
-/**
- * Turns the form into a report. The fields show rounded values, so one that was not edited keeps the exact value of
- * `initialReport`: adding a note does not turn 1/3 of a tablet into 0.3333.
- */
+/** Turns the form into a report. A time that was not edited keeps its seconds and its `isTimeApproximate`. */
 export function createDoseFormSchema(
   initialReport: DoseReport,
   formatter: Formatter,
   getNowMs: () => number,
 ): z.ZodType<DoseReport, DoseFormValues> {
   const initialValues = getDoseFormValues(initialReport, formatter);
-  const { decimalSeparator } = formatter.locale;
 
   return valuesSchema.transform((values, context) => {
     const addIssue = (field: keyof DoseFormValues, message: string): void =>
@@ -58,11 +54,10 @@ export function createDoseFormSchema(
     }
     if (report.actedAt > getNowMs()) addIssue('time', getFailureMessage('timeInFuture'));
 
-    if (values.action === 'given' && values.amount !== initialValues.amount) {
-      const amount = parseDecimal(values.amount, decimalSeparator);
-      if ('error' in amount) addIssue('amount', getDecimalErrorMessage(amount.error, decimalSeparator));
-      else if (amountSchema.safeParse(amount.value).success) report.amount = amount.value;
-      else addIssue('amount', `Enter an amount above 0 and up to ${LIMITS.quantity}.`);
+    if (values.action === 'given') {
+      const amount = parseNumberText(values.amount, AMOUNT_RULE, formatter.locale.decimalSeparator);
+      if ('message' in amount) addIssue('amount', amount.message);
+      else report.amount = amount.value;
     }
 
     if (!noteSchema.safeParse(report.note).success)
