@@ -1,0 +1,107 @@
+import { groupBy } from 'es-toolkit/array';
+import { meanBy } from 'es-toolkit/math';
+
+import type { MetricSeries } from '../metrics/series';
+import { countDaysBetween } from '../time';
+import {
+  buildBarPath,
+  buildDotsPath,
+  buildLinePath,
+  buildPolygonPath,
+  buildVerticalPath,
+  type Position,
+} from './paths';
+
+/** The rectangle inside the axes. */
+export interface PlotArea {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** SVG path data of the values. A part that the chart lacks is an empty string. */
+export interface ChartMarks {
+  linePath: string;
+  /** The fading area under the line. */
+  areaPath: string;
+  /** Lowest to highest value. It is set when entries are too dense to draw singly, and the line is then their mean. */
+  bandPath: string;
+  /** The thin lines under event marks. */
+  stemPath: string;
+  /** Bars and dots. */
+  solidPath: string;
+}
+
+const NO_MARKS: ChartMarks = { linePath: '', areaPath: '', bandPath: '', stemPath: '', solidPath: '' };
+const BUCKET_WIDTH = 10;
+const MIN_WIDTH_PER_LINE_POINT = 4;
+const MIN_WIDTH_PER_LARGE_DOT = 7;
+const MAX_BAR_WIDTH = 28;
+/** Keeps a recorded 0 distinct from a day without an entry. */
+const MIN_BAR_HEIGHT = 1.5;
+
+function buildBandMarks(positions: Position[]): ChartMarks {
+  const buckets = Object.values(groupBy(positions, ({ x }) => Math.floor(x / BUCKET_WIDTH))).map((bucket) => ({
+    x: meanBy(bucket, ({ x }) => x),
+    y: meanBy(bucket, ({ y }) => y),
+    topY: bucket.reduce((top, { y }) => Math.min(top, y), Infinity),
+    bottomY: bucket.reduce((bottom, { y }) => Math.max(bottom, y), -Infinity),
+  }));
+  // The outline has a width even when every entry falls into one bucket.
+  const getOutlineX = (x: number, index: number): number[] => (index === 0 ? [x - 2, x] : [x]);
+  const topEdge = buckets.flatMap(({ x, topY }, index) =>
+    getOutlineX(x, index).map((edgeX) => ({ x: edgeX, y: topY })),
+  );
+  const bottomEdge = buckets.flatMap(({ x, bottomY }, index) =>
+    getOutlineX(x, index).map((edgeX) => ({ x: edgeX, y: bottomY })),
+  );
+  return {
+    ...NO_MARKS,
+    linePath: buildLinePath(buckets),
+    bandPath: buildPolygonPath([...topEdge, ...bottomEdge.reverse()]),
+    solidPath: buckets.length === 1 ? buildDotsPath(buckets, 3) : '',
+  };
+}
+
+function buildLineMarks(positions: Position[], plot: PlotArea, dotRadius: number): ChartMarks {
+  const [first] = positions;
+  const last = positions.at(-1);
+  if (!first || !last) return NO_MARKS;
+  if (positions.length * MIN_WIDTH_PER_LINE_POINT > plot.right - plot.left) return buildBandMarks(positions);
+  return {
+    ...NO_MARKS,
+    linePath: buildLinePath(positions),
+    areaPath: buildPolygonPath([...positions, { x: last.x, y: plot.bottom }, { x: first.x, y: plot.bottom }]),
+    solidPath: buildDotsPath(positions, dotRadius),
+  };
+}
+
+function buildBarMarks({ range }: MetricSeries, positions: Position[], plot: PlotArea): ChartMarks {
+  const dayWidth = (plot.right - plot.left) / (countDaysBetween(range.startDate, range.endDate) + 1);
+  const barWidth = dayWidth < 2 ? dayWidth : Math.min(MAX_BAR_WIDTH, dayWidth * 0.7);
+  const bars = positions.map(({ x, y }) =>
+    buildBarPath({ x, y: Math.min(y, plot.bottom - MIN_BAR_HEIGHT) }, barWidth, plot.bottom),
+  );
+  return { ...NO_MARKS, solidPath: bars.join('') };
+}
+
+/** Draws readings as a line, daily totals as bars, seizures as event marks and levels as rows of dots. */
+export function buildMarks(series: MetricSeries, positions: Position[], plot: PlotArea): ChartMarks {
+  const dotRadius = positions.length * MIN_WIDTH_PER_LARGE_DOT > plot.right - plot.left ? 2 : 3.5;
+  switch (series.type) {
+    case 'weight':
+    case 'glucose':
+      return buildLineMarks(positions, plot, dotRadius);
+    case 'water_ml':
+    case 'vomiting':
+      return buildBarMarks(series, positions, plot);
+    case 'seizure': {
+      const stems = new Set(positions.map(({ x, y }) => buildVerticalPath(Math.round(x), plot.bottom, Math.round(y))));
+      return { ...NO_MARKS, stemPath: [...stems].join(''), solidPath: buildDotsPath(positions, dotRadius + 1) };
+    }
+    case 'appetite':
+    case 'urine':
+      return { ...NO_MARKS, solidPath: buildDotsPath(positions, dotRadius) };
+  }
+}

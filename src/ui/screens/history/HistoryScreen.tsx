@@ -1,0 +1,138 @@
+import { sumBy } from 'es-toolkit/math';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getMonthRange, type HistoryDay, listHistoryDays } from '../../../domain/history/historyMonth';
+import { clampRange } from '../../../domain/history/ranges';
+import { listMedications } from '../../../domain/householdData';
+import type { Pet } from '../../../domain/pet';
+import { getMonth, listMonths, type LocalDate, type Month } from '../../../domain/time';
+import { useFormatter, useHistory, useHouseholdData, useNowMs } from '../../hooks';
+import { Illustration } from '../../illustrations';
+import type { ScreenProps } from '../../navigation/routes';
+import { ChipGroup, EmptyState, Screen, SectionLabel, Stack, Text } from '../../primitives';
+import { spacing } from '../../theme';
+import { DayGroup } from './DayGroup';
+import { HistoryPlaceholder } from './HistoryPlaceholder';
+import { MonthGrid } from './MonthGrid';
+import { PeriodPager } from './PeriodPager';
+import { PetGuard } from './PetGuard';
+import { RecordList } from './RecordList';
+import { useHistoryWindow } from './useHistoryWindow';
+import { WindowNote } from './WindowNote';
+
+const ALL_MEDICATIONS = '';
+
+function describeTotals(days: HistoryDay[]): string {
+  return (['given', 'skipped', 'missed'] as const)
+    .map((status) => `${sumBy(days, ({ counts }) => counts[status])} ${status}`)
+    .join(' · ');
+}
+
+function renderDay({ item }: { item: HistoryDay }): ReactElement {
+  return (
+    <View style={styles.day}>
+      <DayGroup day={item} />
+    </View>
+  );
+}
+
+function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicationId?: string }): ReactElement {
+  const data = useHouseholdData();
+  const nowMs = useNowMs();
+  const formatter = useFormatter();
+  const window = useHistoryWindow();
+  const insets = useSafeAreaInsets();
+  const [chosenMonth, setChosenMonth] = useState<Month>(getMonth(window.endDate));
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const [chosenMedicationId, setChosenMedicationId] = useState(initialMedicationId);
+
+  // A choice can become invalid while the screen is open, when the plan lapses or a medication is deleted.
+  const monthRange = clampRange(getMonthRange(chosenMonth), window);
+  const month = getMonth(monthRange.startDate);
+  const medications = listMedications(data, pet.id);
+  const medicationId = medications.find(({ id }) => id === chosenMedicationId)?.id;
+
+  const history = useHistory(clampRange(getMonthRange(month), window));
+  const isReady = history.status === 'ready';
+  const days = useMemo(() => {
+    const query = { month, window, filter: { petId: pet.id, medicationId } };
+    return isReady ? listHistoryDays(data, query, nowMs, formatter.timeZone) : [];
+  }, [isReady, data, month, window, pet.id, medicationId, nowMs, formatter.timeZone]);
+  const selectedDate = days.find(({ date, status }) => date === chosenDate && status !== 'empty')?.date ?? null;
+  const listedDays = days.filter(({ date, doses }) => doses.length > 0 && date === (selectedDate ?? date)).reverse();
+  const isFirstMonth = month === getMonth(window.startDate);
+
+  const header = (
+    <Stack gap="lg">
+      {medications.length > 1 && (
+        <ChipGroup
+          scroll
+          aria-label="Medication"
+          options={[
+            { value: ALL_MEDICATIONS, label: 'All' },
+            ...medications.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={medicationId ?? ALL_MEDICATIONS}
+          onChange={setChosenMedicationId}
+        />
+      )}
+      <PeriodPager
+        title={formatter.formatDate(`${month}-01`, 'monthAndYear')}
+        periodName="month"
+        periods={listMonths(window)}
+        value={month}
+        onChange={setChosenMonth}
+      />
+      <MonthGrid month={month} days={days} selectedDate={selectedDate} onSelect={setChosenDate} />
+      {isFirstMonth && <WindowNote />}
+      {selectedDate && (
+        <SectionLabel title="Selected day" action={{ label: 'Show whole month', onPress: () => setChosenDate(null) }} />
+      )}
+      {!selectedDate && days.some(({ doses, counts }) => doses.length > 0 && counts.total > 0) && (
+        <Stack gap="xs">
+          <SectionLabel title="Scheduled doses this month" />
+          <Text color="textSubtle" tabular>
+            {describeTotals(days)}
+          </Text>
+        </Stack>
+      )}
+    </Stack>
+  );
+  const emptyState = (
+    <EmptyState
+      illustration={<Illustration scene="records" width={160} />}
+      title={selectedDate ? 'Nothing logged yet' : 'No doses this month'}
+      message="Given, skipped and missed doses appear here, with who logged them and when."
+    />
+  );
+
+  return (
+    <Screen title={`${pet.name}'s history`} scroll={false}>
+      <RecordList
+        data={listedDays}
+        renderItem={renderDay}
+        keyExtractor={({ date }) => date}
+        ListHeaderComponent={header}
+        ListEmptyComponent={isReady ? emptyState : <HistoryPlaceholder history={history} />}
+        ListFooterComponent={isFirstMonth ? null : <WindowNote />}
+        ListFooterComponentStyle={styles.footer}
+        bottomInset={insets.bottom}
+      />
+    </Screen>
+  );
+}
+
+export function HistoryScreen({ route: { params } }: ScreenProps<'History'>): ReactElement {
+  return (
+    <PetGuard petId={params.petId} title="History">
+      {(pet) => <HistoryContent pet={pet} initialMedicationId={params.medicationId} />}
+    </PetGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingTop: spacing.lg },
+  footer: { paddingTop: spacing.xl },
+});

@@ -1,0 +1,51 @@
+import Triangle from 'lucide-react-native/icons/triangle';
+import { type ReactElement, useMemo } from 'react';
+
+import { describeCurveDose, type GlucoseCurve } from '../../../domain/metrics/glucoseCurve';
+import type { LocalDate } from '../../../domain/time';
+import { MetricChart } from '../../charts/MetricChart';
+import { useFormatter, useHouseholdData, useToday } from '../../hooks';
+import { Card, Divider, Icon, Row, Stack, Text } from '../../primitives';
+import { describeDay } from '../../text';
+import { PeriodPager } from '../history/PeriodPager';
+
+interface GlucoseCurveCardProps {
+  curve: GlucoseCurve;
+  /** The days that have readings, oldest first. */
+  dates: LocalDate[];
+  onChangeDate: (date: LocalDate) => void;
+}
+
+export function GlucoseCurveCard({ curve, dates, onChangeDate }: GlucoseCurveCardProps): ReactElement {
+  const { series, givenEntries } = curve;
+  const data = useHouseholdData();
+  const formatter = useFormatter();
+  const today = useToday();
+  const date = series.range.startDate;
+  const markerInstantsMs = useMemo(() => givenEntries.map(({ actedAt }) => actedAt), [givenEntries]);
+
+  return (
+    <Card padding="md">
+      <PeriodPager
+        title={describeDay(date, today, formatter)}
+        periodName="day with readings"
+        periods={dates}
+        value={date}
+        onChange={onChangeDate}
+      />
+      <MetricChart key={date} series={series} markerInstantsMs={markerInstantsMs} />
+      <Divider />
+      <Stack gap="xs">
+        <Text variant="secondaryStrong" color="textSubtle">
+          {givenEntries.length > 0 ? 'Doses given' : 'No doses logged as given on this day'}
+        </Text>
+        {givenEntries.map((entry) => (
+          <Row key={entry.logId} gap="sm">
+            <Icon icon={Triangle} size="xs" color="warning" />
+            <Text tabular>{describeCurveDose(data, entry, formatter)}</Text>
+          </Row>
+        ))}
+      </Stack>
+    </Card>
+  );
+}

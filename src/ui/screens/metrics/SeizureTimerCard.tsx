@@ -1,0 +1,50 @@
+import Square from 'lucide-react-native/icons/square';
+import Timer from 'lucide-react-native/icons/timer';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatSeconds } from '../../../domain/metrics/metricText';
+import { useClient, useFormatter } from '../../hooks';
+import { Button, Card, Row, Stack, Text } from '../../primitives';
+import type { SeizureTimer } from './useSeizureTimer';
+
+const TICK_INTERVAL_MS = 250;
+
+function ElapsedTime({ startMs }: { startMs: number }): ReactElement {
+  const { clock } = useClient().dependencies;
+  const [nowMs, setNowMs] = useState(() => clock.getNowMs());
+  useEffect(() => {
+    const intervalId = setInterval(() => setNowMs(clock.getNowMs()), TICK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [clock]);
+
+  const elapsedSec = Math.max(0, Math.floor((nowMs - startMs) / 1000));
+  return (
+    <Text variant="display" align="center" role="timer" aria-label={formatSeconds(elapsedSec)}>
+      {`${Math.floor(elapsedSec / 60)}:${String(elapsedSec % 60).padStart(2, '0')}`}
+    </Text>
+  );
+}
+
+export function SeizureTimerCard({ timer, onStop }: { timer: SeizureTimer; onStop: () => void }): ReactElement {
+  const formatter = useFormatter();
+  if (timer.startMs === null) return <Button label="Start timer" icon={Timer} variant="tinted" onPress={timer.start} />;
+  return (
+    <Card tone="warning">
+      <Stack gap="xs">
+        <ElapsedTime startMs={timer.startMs} />
+        <Text variant="secondary" align="center">
+          Started at {formatter.formatTime(timer.startMs)}. It keeps running if you leave the app.
+        </Text>
+      </Stack>
+      <Row gap="sm" wrap>
+        <Button label="Cancel timer" variant="secondary" onPress={timer.clear} style={styles.button} />
+        <Button label="Stop timer" icon={Square} onPress={onStop} style={styles.button} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+
+import type { ChangeDraft } from '../../../domain/changes/change';
+import type { Metric, MetricFields, MetricType, MetricUnit } from '../../../domain/metrics/metric';
+import { describeMetric, METRIC_LABELS } from '../../../domain/metrics/metricText';
+import { getPreferredUnit } from '../../../domain/metrics/units';
+import type { Pet } from '../../../domain/pet';
+import { useAction, useClient, useFormatter } from '../../hooks';
+import { useConfirm, useDiscardGuard, useToast } from '../../primitives';
+import {
+  createEmptyValues,
+  createMetricFormSchema,
+  getFormValues,
+  type MetricFormValues,
+  splitDuration,
+} from './metricForm';
+import { usePetMetrics } from './usePetMetrics';
+import { type SeizureTimer, useSeizureTimer } from './useSeizureTimer';
+
+interface MetricForm {
+  control: Control<MetricFormValues, unknown, MetricFields>;
+  timer: SeizureTimer;
+  /** Moves the running timer's start and duration into the form. */
+  stopTimer: () => void;
+  saveEntry: () => void;
+  deleteEntry: (metric: Metric) => void;
+  isSaving: boolean;
+}
+
+/** Edits `storedMetric`, or creates an entry of `type` when there is none. */
+export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric | undefined): MetricForm {
+  const navigation = useNavigation();
+  const client = useClient();
+  const { clock, createId, system } = client.dependencies;
+  const formatter = useFormatter();
+  const showToast = useToast();
+  const confirm = useConfirm();
+  const { runAction, isRunning } = useAction();
+  const petMetrics = usePetMetrics(pet.id);
+  const timer = useSeizureTimer(pet.id);
+
+  const getUnit = (unitType: MetricType): MetricUnit | null =>
+    getPreferredUnit(unitType, pet, petMetrics, formatter.locale.regionCode);
+  const [defaultValues] = useState(() => {
+    if (storedMetric) return getFormValues(storedMetric, formatter);
+    const units = { weight: getUnit('weight'), water_ml: getUnit('water_ml'), glucose: getUnit('glucose') };
+    return createEmptyValues(units, clock.getNowMs());
+  });
+  const { control, handleSubmit, setValue, formState } = useForm<MetricFormValues, unknown, MetricFields>({
+    defaultValues,
+    resolver: (...args) => zodResolver(createMetricFormSchema({ type, formatter, nowMs: clock.getNowMs() }))(...args),
+  });
+  const allowLeave = useDiscardGuard(formState.isDirty);
+
+  const submitAndClose = async (draft: ChangeDraft, message: string): Promise<void> => {
+    if (!(await runAction(() => client.submitChange(draft)))) return;
+    system.playSuccessHaptic();
+    showToast({ message });
+    allowLeave();
+    navigation.goBack();
+  };
+
+  const saveFields = (fields: MetricFields): Promise<void> =>
+    submitAndClose(
+      {
+        type: storedMetric ? 'updateMetric' : 'createMetric',
+        metricId: storedMetric?.id ?? createId(),
+        petId: pet.id,
+        fields,
+      },
+      `${METRIC_LABELS[type]} saved: ${describeMetric(fields, formatter)}`,
+    );
+
+  const stopTimer = (): void => {
+    if (timer.startMs === null) return;
+    const { minutes, seconds } = splitDuration(Math.max(1, Math.floor((clock.getNowMs() - timer.startMs) / 1000)));
+    setValue('recordedAt', timer.startMs, { shouldDirty: true });
+    setValue('seconds', seconds, { shouldDirty: true });
+    setValue('minutes', minutes, { shouldDirty: true, shouldValidate: true });
+    timer.clear();
+  };
+
+  const deleteEntry = async (metric: Metric): Promise<void> => {
+    const entryText = `${describeMetric(metric, formatter)} on ${formatter.formatDateTime(metric.recordedAt)}`;
+    const isConfirmed = await confirm({
+      title: 'Delete this entry?',
+      message: `${entryText} will be removed from charts and reports for everyone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isConfirmed)
+      await submitAndClose({ type: 'deleteMetric', metricId: metric.id, petId: pet.id }, 'Entry deleted');
+  };
+
+  return { control, timer, stopTimer, saveEntry: handleSubmit(saveFields), deleteEntry, isSaving: isRunning };
+}
