@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { CallableResponses } from '../domain/api';
 import type { ChangeDraft } from '../domain/changes/change';
 import type { ConflictAnswer, DoseAction, DoseEntry, DoseReport, DoseSlot } from '../domain/doses/doseEntry';
 import type { RefusalReason } from '../domain/refusal';
@@ -38,6 +39,8 @@ export interface AccountActions {
   requestCode(email: string): Promise<ActionResult>;
   /** Also renews an expired sign-in, keeping the queue when the user is the same. */
   verifyCode(email: string, code: string, inviteCode: string | null): Promise<ActionResult>;
+  /** The second half of `verifyCode`: signs in with its response. */
+  startSession(response: CallableResponses['verifyCode']): Promise<ActionResult>;
   updateProfile(displayName: string): Promise<ActionResult>;
   createInvite(): Promise<ActionResult>;
   revokeInvite(code: string): Promise<ActionResult>;
@@ -59,7 +62,10 @@ export interface AppClient extends ChangeActions, AccountActions {
   reminders: Reminders;
   /** Loads the stored data and starts syncing, without waiting for auth or the network. Repeats only after a failure. */
   start(): Promise<void>;
+  /** Final: a stopped client does not start again. */
   stop(): Promise<void>;
+  /** Identifies this installation. It is valid once `start` has resolved. */
+  getDeviceId(): string;
   /** Sends the queue and fetches changes now. Resolves when both are done, or after `timeoutMs`. */
   synchronize(timeoutMs: number): Promise<void>;
   /** Reads the clock, time zone and locale into the store. */

@@ -1,0 +1,39 @@
+import { minBy, takeWhile } from 'es-toolkit/array';
+
+import type { Change } from '../../domain/changes/change';
+import { getDoseKey } from '../../domain/doses/doseEntry';
+import { LIMITS } from '../../domain/fields';
+import type { PendingChange } from '../appState';
+import { isDoseChange } from './changeKinds';
+
+/** Holds two photos, so that a request finishes within its timeout on a slow connection. */
+const MAX_BATCH_LENGTH = 200_000;
+const STALLED_ATTEMPT_COUNT = 3;
+
+export function selectBatch(changes: PendingChange[]): Change[] {
+  let batchLength = 0;
+  const payloads = changes.slice(0, LIMITS.changesPerBatch).map(({ payload }) => payload);
+  return takeWhile(payloads, (payload) => (batchLength += JSON.stringify(payload).length) <= MAX_BATCH_LENGTH);
+}
+
+/** Returns the dose changes that follow neither their medication's creation nor another change of the same dose. */
+function listIndependentDoseChanges(changes: PendingChange[]): PendingChange[] {
+  const blockingKeys = new Set<string>();
+  return changes.filter(({ payload }) => {
+    if (payload.type === 'createMedication') blockingKeys.add(payload.medicationId);
+    if (!isDoseChange(payload)) return false;
+    const isBlocked = blockingKeys.has(payload.medicationId) || blockingKeys.has(getDoseKey(payload));
+    blockingKeys.add(getDoseKey(payload));
+    return !isBlocked;
+  });
+}
+
+/**
+ * Once the first change keeps failing, returns a change to send alone: the least attempted of the independent dose
+ * changes and, if it failed only as part of a batch, the first change. Each of them therefore gets a turn.
+ */
+export function selectIsolatedChange(changes: PendingChange[]): Change | null {
+  const [firstChange] = changes;
+  if (!firstChange || firstChange.attempts < STALLED_ATTEMPT_COUNT || changes.length === 1) return null;
+  return minBy([...listIndependentDoseChanges(changes), firstChange], ({ attempts }) => attempts)?.payload ?? null;
+}

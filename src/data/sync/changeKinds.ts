@@ -1,0 +1,14 @@
+import type { Change } from '../../domain/changes/change';
+import type { DoseChange } from '../../domain/changes/doseChanges';
+import type { CollectionName } from '../../domain/householdData';
+
+export function isDoseChange(change: Change): change is DoseChange {
+  return 'doseTimeId' in change;
+}
+
+export function getChangeEntity(change: Change): CollectionName {
+  if (isDoseChange(change)) return 'doseLogs';
+  if ('metricId' in change) return 'metrics';
+  if ('medicationId' in change) return 'medications';
+  return 'petId' in change ? 'pets' : 'households';
+}

@@ -1,0 +1,145 @@
+import { difference, union } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+
+import { listLaunchMonths } from '../../domain/doses/today';
+import { isLive, type SyncedDocument } from '../../domain/fields';
+import {
+  type CollectionName,
+  type DocumentSet,
+  type HouseholdData,
+  listMedications,
+  mergeDocuments,
+} from '../../domain/householdData';
+import { getMedicationStatus } from '../../domain/medications/medication';
+import { addDays, getMonth, getUtcMonth, type LocalDate, type Month } from '../../domain/time';
+import { type AnyDocument, filterDocuments, listDocuments } from '../backend/documentSchemas';
+import type { KeyValueStorage } from '../dependencies';
+import { DocumentStore } from '../storage/documentStore';
+import { SYNC_STATE_KEY } from '../storage/keys';
+import { StoredRecord } from '../storage/records';
+import { getDocumentMonth, type Shard } from '../storage/shards';
+import { INITIAL_SYNC_STATE, invalidateShard, moveRetentionWindow, type SyncState, syncStateSchema } from './syncState';
+
+export interface ServerCopyOptions {
+  storage: KeyValueStorage;
+  initialData: HouseholdData;
+  getTimeZone(): string;
+  getToday(): LocalDate;
+  onChange(): void;
+}
+
+function findDocument(data: HouseholdData, document: AnyDocument, name: CollectionName): SyncedDocument | undefined {
+  const hasSameId = ({ id }: SyncedDocument): boolean => id === document.id;
+  if ('date' in document) return data.doseEntriesByDate[document.date]?.find(hasSameId);
+  if ('recordedAt' in document) return data.metricsByMonth[getUtcMonth(document.recordedAt)]?.find(hasSameId);
+  const hasIdIndex = name === 'memberships' || name === 'invites' || name === 'pets' || name === 'medications';
+  return hasIdIndex ? data[name][document.id] : data.household;
+}
+
+/** What the server has confirmed: all of it in storage, and the loaded months of it in `data`. */
+export class ServerCopy {
+  data: HouseholdData;
+  loadedMonths: Month[] = [];
+  /** Includes the months that are being read, so that a document that arrives meanwhile reaches `data`. */
+  private readonly requestedMonths = new Set<Month>();
+  private readonly documentStore: DocumentStore;
+  private readonly syncRecord: StoredRecord<SyncState>;
+
+  constructor(private readonly options: ServerCopyOptions) {
+    this.data = options.initialData;
+    this.syncRecord = new StoredRecord(options.storage, SYNC_STATE_KEY, INITIAL_SYNC_STATE);
+    this.documentStore = new DocumentStore(options.storage, (shard) =>
+      this.updateSyncState((state) => invalidateShard(state, shard, this.isShownAtLaunch(shard))),
+    );
+  }
+
+  get syncState(): SyncState {
+    return this.syncRecord.value;
+  }
+
+  async open(): Promise<void> {
+    await this.syncRecord.load(syncStateSchema);
+    await this.documentStore.open();
+    this.data = mergeDocuments(this.data, await this.documentStore.read(({ month }) => month === null));
+  }
+
+  async updateSyncState(getNextState: (state: SyncState) => SyncState): Promise<void> {
+    await this.syncRecord.update(getNextState);
+    this.options.onChange();
+  }
+
+  /** Returns the months that Today and the reminders need. */
+  listLaunchMonths(): Month[] {
+    return listLaunchMonths(this.data, this.options.getToday(), this.options.getTimeZone());
+  }
+
+  listLastGivenMonths(): Month[] {
+    const today = this.options.getToday();
+    return listMedications(this.data)
+      .filter((medication) => getMedicationStatus(medication, today) === 'active')
+      .flatMap(({ id, petId }) => this.documentStore.findLastGivenMonth(petId, id) ?? []);
+  }
+
+  async loadMonths(months: Month[]): Promise<void> {
+    const newMonths = difference(months, this.loadedMonths);
+    if (newMonths.length === 0) return;
+    for (const month of newMonths) this.requestedMonths.add(month);
+    const documents = await this.documentStore.read(({ month }) => month !== null && newMonths.includes(month));
+    this.data = mergeDocuments(this.data, documents);
+    this.loadedMonths = union(this.loadedMonths, newMonths).sort();
+    this.options.onChange();
+  }
+
+  /** Updates `data` before it returns, so another member's log shows even when storage fails, and then stores. */
+  async receive(received: DocumentSet, isMembershipListComplete = false): Promise<void> {
+    const documents = filterDocuments(received, ({ householdId }) => householdId === this.data.household.id);
+    this.mergeIntoData(documents);
+    if (isMembershipListComplete) this.retainMemberships(documents.memberships ?? []);
+    this.options.onChange();
+
+    const retainedDocuments = filterDocuments(
+      documents,
+      (document) => !('petId' in document && this.isPetDeleted(document.petId)),
+    );
+    await this.documentStore.write(retainedDocuments, isMembershipListComplete);
+    if (documents.pets?.some((pet) => !isLive(pet))) await this.prune();
+    this.options.onChange();
+  }
+
+  /** Erases the history of deleted pets, and the months that no plan can show. */
+  async prune(): Promise<void> {
+    await this.updateSyncState((state) => moveRetentionWindow(state, this.options.getToday()));
+    const oldestMonth = this.syncState.oldestMonth ?? '';
+    await this.documentStore.remove(
+      ({ collection, petId, month }) =>
+        (collection !== 'pets' && petId !== null && this.isPetDeleted(petId)) ||
+        (month !== null && month < oldestMonth),
+    );
+  }
+
+  private isPetDeleted(petId: string): boolean {
+    return Boolean(this.data.pets[petId]?.deletedAt);
+  }
+
+  private isShownAtLaunch({ collection, month }: Shard): boolean {
+    if (month === null || collection === 'metrics') return month === null;
+    const isRecent = month >= getMonth(addDays(this.options.getToday(), -1));
+    return isRecent || this.listLaunchMonths().includes(month);
+  }
+
+  /** Keeps the identity of `data` when nothing is newer, as when a listener repeats a callable's response. */
+  private mergeIntoData(documents: DocumentSet): void {
+    const newerDocuments = filterDocuments(documents, (document, collection) => {
+      const month = getDocumentMonth(document);
+      if (month !== null && !this.requestedMonths.has(month)) return false;
+      return document.version > (findDocument(this.data, document, collection)?.version ?? -1);
+    });
+    if (listDocuments(newerDocuments).length > 0) this.data = mergeDocuments(this.data, newerDocuments);
+  }
+
+  private retainMemberships(memberships: SyncedDocument[]): void {
+    const ids = memberships.map(({ id }) => id);
+    if (Object.keys(this.data.memberships).length === ids.length) return;
+    this.data = { ...this.data, memberships: pick(this.data.memberships, ids) };
+  }
+}
