@@ -81,7 +81,7 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
         doseUnit={dose.doseUnit}
         canSkip={!dose.isAsNeeded && !answer}
         onSave={saveReport}
-        onSaved={correctedEntry || mayOfferRestart ? () => setForm(null) : closeSheet}
+        onSaved={(correctedEntry && !dose.isAsNeeded) || mayOfferRestart ? () => setForm(null) : closeSheet}
       >
         {isUnlogged && <DoseStatusBanner dose={dose} />}
         {dose.entries

@@ -5,7 +5,8 @@ import type { HouseholdData } from '../../../../domain/householdData';
 import type { RootNavigation } from '../../../navigation/routes';
 import type { BannerProps, ButtonAction } from '../../../primitives';
 
-export interface TodayBanner extends Omit<BannerProps, 'children'>, Required<Pick<BannerProps, 'tone' | 'icon'>> {
+export interface TodayBanner
+  extends Omit<BannerProps, 'children' | 'tone' | 'icon'>, Required<Pick<BannerProps, 'tone' | 'icon'>> {
   /** Stored when a derived banner is dismissed, so it must be the same after a restart. */
   key: string;
   /** Shown with their authors under the message. */
