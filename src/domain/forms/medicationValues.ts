@@ -52,7 +52,7 @@ export const CUSTOM_UNIT = 'unit-typed-by-the-user';
 const DEFAULT_TIMES = ['08:00'];
 const DAY_MINUTES = 24 * 60;
 /** These rules count from the start date. */
-const ANCHORED_REPEATS: Repeat[] = ['everyN', 'monthly', 'taper'];
+export const ANCHORED_REPEATS: Repeat[] = ['everyN', 'monthly', 'taper'];
 
 function getDosingValues(dosing: Dosing, decimalSeparator: DecimalSeparator): DosingValues {
   return {

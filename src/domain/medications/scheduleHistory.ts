@@ -1,7 +1,9 @@
+import { takeRightWhile } from 'es-toolkit/array';
+
 import type { Formatter } from '../format';
 import type { LocalDate } from '../time';
-import type { EffectiveFrom, Medication } from './medication';
-import type { Schedule } from './schedule';
+import { type EffectiveFrom, getCurrentSchedule, getMedicationStatus, type Medication } from './medication';
+import { getLastDate, type Schedule } from './schedule';
 import { describeSchedule } from './scheduleText';
 
 export interface ScheduleChange {
@@ -31,4 +33,13 @@ export function listScheduleChanges({ scheduleVersions }: Medication, formatter:
     const texts = previous ? listChangeTexts(previous, schedule, formatter) : [];
     return texts.length > 0 ? [{ effectiveFrom, text: texts.join('. ') }] : [];
   });
+}
+
+/** `Stopped on Mar 8, 2027` or `Ended on Mar 19, 2027`. Returns null for an active medication. */
+export function describeInactiveStatus(medication: Medication, today: LocalDate, formatter: Formatter): string | null {
+  const status = getMedicationStatus(medication, today);
+  if (status === 'active') return null;
+  const [stopVersion] = takeRightWhile(medication.scheduleVersions, ({ schedule }) => !schedule.active);
+  const date = stopVersion?.effectiveFrom.date ?? getLastDate(getCurrentSchedule(medication)) ?? today;
+  return `${status === 'stopped' ? 'Stopped' : 'Ended'} on ${formatter.formatDate(date, 'medium')}`;
 }

@@ -3,7 +3,7 @@ import { formatCount, type Formatter } from '../format';
 import type { Schedule } from './schedule';
 
 /** Returns null when the stock is counted in something else than `doseUnit`, such as tablets for a dose in mg. */
-export function getStockUnit({ doseAmount, unitsPerDose, doseUnit }: Schedule): string | null {
+function getStockUnit({ doseAmount, unitsPerDose, doseUnit }: Schedule): string | null {
   return unitsPerDose === doseAmount ? doseUnit : null;
 }
 
@@ -11,6 +11,11 @@ export function getStockUnit({ doseAmount, unitsPerDose, doseUnit }: Schedule): 
 export function formatStock(quantity: number, schedule: Schedule, formatter: Formatter): string {
   const stockUnit = getStockUnit(schedule);
   return stockUnit === null ? formatter.formatNumber(quantity) : formatter.formatAmount(quantity, stockUnit);
+}
+
+/** The plural unit beside a stock field, such as `tablets`. */
+export function getStockUnitLabel(schedule: Schedule, formatter: Formatter): string {
+  return formatStock(2, schedule, formatter).replace(/^2 ?/, '');
 }
 
 /** `12 days left`. Returns null when the supply is unknown. */

@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard, useWindowDimensions, type ScrollView } from 'react-native';
+
+import { createMedicationFormSchema, parseMedicationValues } from '../../../../domain/forms/medicationForm';
+import {
+  createMedicationValues,
+  getMedicationValues,
+  type MedicationValues,
+} from '../../../../domain/forms/medicationValues';
+import type { Medication } from '../../../../domain/medications/medication';
+import type { Pet } from '../../../../domain/pet';
+import { PetAvatar } from '../../../components';
+import { useAction, useAppState, useCanEdit, useFormatter, useToday } from '../../../hooks';
+import type { RootNavigation } from '../../../navigation/routes';
+import { Button, Card, Row, Screen, Section, Text, useDiscardGuard, useToast } from '../../../primitives';
+import { AccessBanner } from '../../pets/AccessBanner';
+import { DatesCard } from './DateFields';
+import { DoseSection } from './DoseSection';
+import { ErrorScrollArea } from './ErrorAnchor';
+import { InstructionsCard } from './InstructionsCard';
+import { ScheduleSection } from './ScheduleSection';
+import { ScheduleSummary } from './ScheduleSummary';
+import { StockCard } from './StockCard';
+import { useMedicationForm } from './useMedicationForm';
+import { useSaveMedication } from './useSaveMedication';
+
+/** Above this scale the summary ends the form, because in the footer it would leave no room beside the keyboard. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
+/** After a refused save, any edit checks every field again, because one field can fix another's error. */
+function Revalidator(): null {
+  const { values, trigger } = useMedicationForm();
+  useEffect(() => void trigger(), [values, trigger]);
+  return null;
+}
+
+export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Medication | null }): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const { decimalSeparator } = useFormatter().locale;
+  const today = useToday();
+  const canEdit = useCanEdit();
+  const showToast = useToast();
+  const shouldAskPermission = useAppState(({ notificationPermission }) => notificationPermission === 'undetermined');
+  const isSummaryInFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
+  const scrollRef = useRef<ScrollView>(null);
+  const [scrollFieldName, setScrollFieldName] = useState<string | null>(null);
+  const clearScrollFieldName = useCallback(() => setScrollFieldName(null), []);
+
+  const [initialMedication] = useState(medication);
+  const [initialValues] = useState(() =>
+    medication ? getMedicationValues(medication, decimalSeparator) : createMedicationValues(today),
+  );
+  const form = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(createMedicationFormSchema(decimalSeparator)),
+    shouldFocusError: false,
+  });
+  const allowLeave = useDiscardGuard(form.formState.isDirty);
+  const saveMedication = useSaveMedication(pet.id, initialMedication);
+  const { runAction, isRunning } = useAction();
+
+  const saveValues = async (values: MedicationValues): Promise<void> => {
+    if (!navigation.isFocused() || !(await runAction(() => saveMedication(values)))) return;
+    Keyboard.dismiss();
+    allowLeave();
+    if (shouldAskPermission) navigation.replace('NotificationPermission');
+    else navigation.goBack();
+    showToast({ message: `${values.name.trim()} saved` });
+  };
+  const scrollToFirstIssue = (): void =>
+    setScrollFieldName(parseMedicationValues(form.getValues(), decimalSeparator).issues[0]?.fieldName ?? null);
+
+  const summary = <ScheduleSummary initialMedication={initialMedication} />;
+  const footer = (
+    <>
+      {isSummaryInFooter && summary}
+      <Button
+        label="Save"
+        loading={isRunning}
+        disabled={!canEdit}
+        onPress={form.handleSubmit(saveValues, scrollToFirstIssue)}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      {form.formState.isSubmitted && <Revalidator />}
+      <Screen title={medication ? 'Edit medication' : 'New medication'} footer={footer} scrollRef={scrollRef}>
+        <ErrorScrollArea scrollRef={scrollRef} fieldName={scrollFieldName} onScrolled={clearScrollFieldName}>
+          <AccessBanner />
+          <Row>
+            <PetAvatar pet={pet} />
+            <Text variant="subheading">For {pet.name}</Text>
+          </Row>
+          <DoseSection initialValues={initialValues} isNew={!medication} />
+          <ScheduleSection initialValues={initialValues} />
+          <Section title="Optional">
+            <DatesCard />
+            <InstructionsCard />
+            <StockCard />
+          </Section>
+          {!isSummaryInFooter && <Card>{summary}</Card>}
+        </ErrorScrollArea>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,49 @@
+import { groupBy } from 'es-toolkit/array';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+
+import type { Formatter } from '../../../../domain/format';
+import { getMedicationPreview, type MedicationPreview } from '../../../../domain/forms/medicationPreview';
+import type { Medication } from '../../../../domain/medications/medication';
+import { summarizeSchedule } from '../../../../domain/medications/scheduleText';
+import type { LocalDate } from '../../../../domain/time';
+import { useFormatter, useHouseholdData, useNowMs, useToday } from '../../../hooks';
+import { Icon, Row, Stack, Text } from '../../../primitives';
+import { describeDay } from '../../../text';
+import { useMedicationForm } from './useMedicationForm';
+
+/** `Next: Today 20:00 · Tomorrow 08:00, 20:00` */
+function describeNextDoses({ schedule, nextSlots }: MedicationPreview, today: LocalDate, formatter: Formatter): string {
+  if (!schedule.active) return 'Stopped. There are no doses until you resume it.';
+  if (schedule.repeat === 'asNeeded') return 'No reminders. Log each dose from Today.';
+  if (nextSlots.length === 0) return 'No doses are coming up. Check the dates.';
+  const dayTexts = Object.entries(groupBy(nextSlots, ({ date }) => date)).map(([date, slots]) => {
+    const timeTexts = slots.map(({ scheduledAt }) => formatter.formatTime(scheduledAt));
+    return `${describeDay(date, today, formatter)} ${timeTexts.join(', ')}`;
+  });
+  return `Next: ${dayTexts.join(' · ')}`;
+}
+
+export function ScheduleSummary({ initialMedication }: { initialMedication: Medication | null }): ReactElement {
+  const { values } = useMedicationForm();
+  const data = useHouseholdData();
+  const formatter = useFormatter();
+  const nowMs = useNowMs();
+  const today = useToday();
+  const { timeZone, locale } = formatter;
+  const { decimalSeparator } = locale;
+  const preview = getMedicationPreview(values, { data, initialMedication, nowMs, today, timeZone, decimalSeparator });
+  return (
+    <Row testID="schedule-summary">
+      <Icon icon={CalendarCheck} color={preview ? 'accent' : 'textSubtle'} />
+      {preview ? (
+        <Stack flex gap="none">
+          <Text variant="secondaryStrong">{summarizeSchedule(preview.schedule, today, formatter)}</Text>
+          <Text variant="secondary">{describeNextDoses(preview, today, formatter)}</Text>
+        </Stack>
+      ) : (
+        <Text variant="secondary">Fill in the amount and schedule to see the next doses.</Text>
+      )}
+    </Row>
+  );
+}

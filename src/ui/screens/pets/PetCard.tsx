@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { minBy } from 'es-toolkit/array';
+import Clock from 'lucide-react-native/icons/clock';
+import Pill from 'lucide-react-native/icons/pill';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { listUpcomingSlots } from '../../../domain/doses/upcomingSlots';
+import { formatCount } from '../../../domain/format';
+import { listMedications } from '../../../domain/householdData';
+import { getMedicationStatus } from '../../../domain/medications/medication';
+import { isLowStock } from '../../../domain/medications/stock';
+import type { Pet } from '../../../domain/pet';
+import { describePet } from '../../../domain/petText';
+import { useFormatter, useHouseholdData, useNowMs, usePetColors, useToday } from '../../hooks';
+import type { RootNavigation } from '../../navigation/routes';
+import { Badge, Card, Icon, Row, Stack, Text } from '../../primitives';
+import { describeDay } from '../../text';
+import { UnsyncedBadge } from '../medications/UnsyncedBadge';
+import { PetCover } from './PetCover';
+
+const COVER_HEIGHT = 156;
+
+export function PetCard({ pet }: { pet: Pet }): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const data = useHouseholdData();
+  const formatter = useFormatter();
+  const nowMs = useNowMs();
+  const today = useToday();
+  const petColors = usePetColors(pet.id);
+
+  const medications = listMedications(data, pet.id).filter(
+    (medication) => getMedicationStatus(medication, today) === 'active',
+  );
+  const nextSlot = minBy(
+    medications.flatMap((medication) => listUpcomingSlots(data, medication, nowMs, formatter.timeZone, 1)),
+    ({ scheduledAt }) => scheduledAt,
+  );
+  const hasLowStock = medications.some(isLowStock);
+  const petText = describePet(pet, today);
+  const countText = medications.length > 0 ? formatCount(medications.length, 'medication') : 'No medications';
+  const nextTimeText =
+    nextSlot && `${describeDay(nextSlot.date, today, formatter)}, ${formatter.formatTime(nextSlot.scheduledAt)}`;
+  const nextText = nextSlot && `${nextTimeText} · ${data.medications[nextSlot.medicationId]?.name}`;
+  const label = [pet.name, petText, countText, nextText && `Next dose: ${nextText}`, hasLowStock && 'Low stock'];
+
+  return (
+    <Card
+      padding="none"
+      gap="none"
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}
+    >
+      <PetCover pet={pet} height={COVER_HEIGHT} />
+      <Stack padding="lg" gap="sm">
+        <Row justify="space-between" align="baseline" gap="xs" wrap>
+          <Text variant="heading">{pet.name}</Text>
+          <Text color="textSubtle">{petText}</Text>
+        </Row>
+        {nextText && (
+          <Row gap="sm">
+            <Icon icon={Clock} size="sm" color="accent" />
+            <Text tabular>{nextText}</Text>
+          </Row>
+        )}
+        <Row gap="sm" wrap>
+          <Badge label={countText} icon={Pill} tone={petColors} />
+          {hasLowStock && <Badge label="Low stock" icon={TriangleAlert} tone="warning" />}
+          <UnsyncedBadge documentId={pet.id} />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}

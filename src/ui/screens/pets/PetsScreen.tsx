@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../../domain/format';
+import { listPets } from '../../../domain/householdData';
+import { useAppState, useCanEdit, useHistory, useHouseholdData, useToday } from '../../hooks';
+import { Illustration } from '../../illustrations';
+import type { RootNavigation } from '../../navigation/routes';
+import { EmptyState, ErrorState, IconButton, LoadingState, TabScreen } from '../../primitives';
+import { SyncBanner, useIsSyncBannerVisible } from '../today/SyncBanner';
+import { AccessBanner } from './AccessBanner';
+import { OverLimitBanner } from './OverLimitBanner';
+import { PetCard } from './PetCard';
+import { usePlanGate } from './usePlanGate';
+
+export function PetsScreen(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const pets = listPets(useHouseholdData());
+  const canEdit = useCanEdit();
+  const today = useToday();
+  const isSyncBannerVisible = useIsSyncBannerVisible();
+  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
+  const { status, errorMessage, retry } = useHistory({ startDate: today, endDate: today });
+  const addPet = usePlanGate('petLimit', () => navigation.navigate('PetEditor'));
+
+  if (!isFirstSyncComplete) {
+    return (
+      <TabScreen title="Pets">
+        {status === 'error' ? (
+          <ErrorState title="Your pets aren’t here yet" message={errorMessage} onRetry={retry} />
+        ) : (
+          <LoadingState message="Getting your pets…" />
+        )}
+      </TabScreen>
+    );
+  }
+
+  if (pets.length === 0) {
+    return (
+      <TabScreen title="Pets" subtitle="The dogs and cats in your care">
+        <EmptyState
+          illustration={<Illustration scene="together" />}
+          title="No pets yet"
+          message={
+            canEdit
+              ? 'Add a dog or cat to keep their medications and health records in one place.'
+              : 'They appear here as soon as someone who can edit adds one.'
+          }
+          action={canEdit ? { label: 'Add pet', icon: Plus, onPress: addPet } : undefined}
+        />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title="Pets"
+      subtitle={`${formatCount(pets.length, 'pet')} in your care`}
+      gap="lg"
+      footer={isSyncBannerVisible && <SyncBanner />}
+      headerRight={canEdit && <IconButton icon={Plus} aria-label="Add pet" variant="tinted" onPress={addPet} />}
+    >
+      <OverLimitBanner />
+      {pets.map((pet) => (
+        <PetCard key={pet.id} pet={pet} />
+      ))}
+      <AccessBanner />
+    </TabScreen>
+  );
+}
