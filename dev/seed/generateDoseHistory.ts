@@ -57,7 +57,7 @@ export function addDoseHistory(data: HouseholdData, nowMs: number, random: Rando
   const { timeZone, createdAt } = data.household;
   const userIds = listMembers(data).map(({ userId }) => userId);
   const medications = listMedications(data);
-  const fullyStockedData = {
+  const fullyStockedData: HouseholdData = {
     ...data,
     medications: mapValues(data.medications, (medication) => ({
       ...medication,

@@ -4,12 +4,14 @@ import { context } from 'esbuild';
 import { REPOSITORY_DIRECTORY, type Service } from './service';
 import { getStackAddresses } from './stackAddresses';
 
+export const SIGN_IN_CODE_SECRET = 'development-only-sign-in-code-secret';
+
 function formatFunctionsEnvironment(): string {
   const { smtpUrl, relayUrl } = getStackAddresses();
   return [
     `SMTP_URL=${smtpUrl}`,
     'MAIL_FROM="Dosetail <sign-in@dosetail.test>"',
-    'SIGN_IN_CODE_SECRET=development-only-sign-in-code-secret',
+    `SIGN_IN_CODE_SECRET=${SIGN_IN_CODE_SECRET}`,
     'LOG_DOSE_MIN_INSTANCES=0',
     `DEV_RELAY_URL=${relayUrl}`,
   ].join('\n');

@@ -17,8 +17,11 @@ function startExpoCli(args: string[], workingDirectory: string, environment: Rec
 /** Serves the dev entry. `devHost` is the address at which a phone reaches this computer. */
 export function startMetro(devHost: string | undefined): ProcessService {
   const { host, ports } = getStackAddresses();
-  return startExpoCli(['start', '--dev-client', '--port', String(ports.app)], DEV_DIRECTORY, {
+  const args = ['start', '--dev-client', '--port', String(ports.app), devHost ? '--lan' : '--localhost'];
+  return startExpoCli(args, DEV_DIRECTORY, {
     REACT_NATIVE_PACKAGER_HOSTNAME: devHost ?? host,
+    // Without a phone, Expo need not announce itself on the network or download the native debugger.
+    EXPO_UNSTABLE_HEADLESS: devHost ? '0' : '1',
   });
 }
 
