@@ -1,7 +1,7 @@
 import { listDoseEntries } from '../../domain/doses/dose';
 import { type DoseAction, type DoseSlot, getDoseKey } from '../../domain/doses/doseEntry';
 import { snoozeTiming } from '../../domain/reminders/timing';
-import { getMonth, MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/time';
 import type { NotificationResponse } from './ports';
 import { dropExpiredMarkers, type ReminderClient, type ReminderSession, type ReminderState } from './reminderState';
 import { reportFailure } from './reportFailure';
@@ -43,15 +43,14 @@ async function storeLog(
 ): Promise<void> {
   const changeId = getActionChangeId(response);
   const nowMs = client.dependencies.clock.getNowMs();
-  const { data } = client.store.getState();
-  const [firstEntry] = data ? listDoseEntries(data, slot) : [];
-
   const result = await client.logDose(slot, response.action, {
     changeId,
     ...(response.isReplayed && { actedAt: Math.min(response.deliveredAtMs, nowMs), isTimeApproximate: true }),
   });
   if (!result.isSuccess) throw new Error(`logDose for slot ${slot.slotId} failed with reason ${result.reason}`);
 
+  const { data } = client.store.getState();
+  const [firstEntry] = data ? listDoseEntries(data, slot) : [];
   const storedLog = firstEntry && firstEntry.logId !== changeId ? firstEntry : null;
   await session
     .update((state) => markHandled(state, changeId, { createdAt: nowMs, storedLog }))
@@ -69,10 +68,6 @@ export async function storeAction(
   const changeId = getActionChangeId(response);
   if (action === 'open' || session.getState().handledActions[changeId]) return;
 
-  // A reminder can stay on screen for longer than the months that are loaded at launch.
-  if (!client.store.getState().loadedMonths.includes(getMonth(slot.date))) {
-    await client.loadHistory({ startDate: slot.date, endDate: slot.date });
-  }
   if (action === 'snooze') await storeSnooze(client, session, slot, changeId);
   else await storeLog(client, session, slot, { ...response, action });
 }

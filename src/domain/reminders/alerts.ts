@@ -3,7 +3,8 @@ import { type DoseEntry, type DoseSlot, listDuplicateEntries, listGivenEntries }
 import { describeConflict, describeEntry } from '../doses/doseText';
 import { isLive } from '../fields';
 import { listMedications } from '../householdData';
-import { getMedicationStatus } from '../medications/medication';
+import { getCurrentSchedule, getMedicationStatus } from '../medications/medication';
+import { formatStock } from '../medications/supplyText';
 import { getPlan } from '../plans';
 import { DAY_MS, getLocalDate } from '../time';
 import type { LocalNotification } from './notification';
@@ -18,11 +19,11 @@ export function listRefillAlerts({ data, formatter }: TextContext, nowMs: number
   const today = getLocalDate(nowMs, formatter.timeZone);
   return listMedications(data)
     .filter((medication) => medication.isRefillAlertActive && getMedicationStatus(medication, today) === 'active')
-    .map(({ id, refillAlertCount, stockCount }) => ({
-      id: `refill_${id}_${refillAlertCount}`,
+    .map((medication) => ({
+      id: `refill_${medication.id}_${medication.refillAlertCount}`,
       kind: 'refill',
-      title: `Running low: ${describeMedication(data, id)}`,
-      body: `${stockCount ? formatter.formatNumber(stockCount) : 'None'} left in stock. Time to arrange a refill.`,
+      title: `Running low: ${describeMedication(data, medication.id)}`,
+      body: `${formatStock(medication.stockCount ?? 0, getCurrentSchedule(medication), formatter)} left. Time to arrange a refill.`,
       fireAtMs: null,
       dose: null,
     }));
