@@ -33,6 +33,8 @@ export interface ChartMarks {
   solidPath: string;
 }
 
+export const BAND_CAPTION = 'The line is the average. The band runs from lowest to highest.';
+
 const NO_MARKS: ChartMarks = { linePath: '', areaPath: '', bandPath: '', stemPath: '', solidPath: '' };
 const BUCKET_WIDTH = 10;
 const MIN_WIDTH_PER_LINE_POINT = 4;

@@ -3,6 +3,7 @@ import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } fro
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { type ChartLabel, findNearestPoint, layoutChart } from '../../domain/charts/layoutChart';
+import { BAND_CAPTION } from '../../domain/charts/marks';
 import type { Position } from '../../domain/charts/paths';
 import { describeChartScale, formatMetricValue } from '../../domain/metrics/metricText';
 import type { MetricSeries } from '../../domain/metrics/series';
@@ -117,7 +118,7 @@ export function MetricChart({ series, markerInstantsMs }: MetricChartProps): Rea
           </View>
         )}
       </View>
-      {!!layout?.bandPath && <Text variant="secondary">The line is the average. The band is lowest to highest.</Text>}
+      {!!layout?.bandPath && <Text variant="secondary">{BAND_CAPTION}</Text>}
     </Stack>
   );
 }

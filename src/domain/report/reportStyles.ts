@@ -1,0 +1,64 @@
+import { type Markup, markup } from './markup';
+
+export interface PageSize {
+  widthPoints: number;
+  heightPoints: number;
+  marginPoints: number;
+}
+
+/** Uses only black and grays, and no information depends on a background, which a printer can drop. */
+export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageSize): Markup {
+  return markup`<style>
+    @page { size: ${widthPoints}pt ${heightPoints}pt; margin: ${marginPoints}pt;
+      @bottom-right { content: counter(page) " / " counter(pages); font: 9px sans-serif; color: #444; } }
+    * { box-sizing: border-box; margin: 0; }
+    body { font: 11px/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff;
+      font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+    header { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px; padding-bottom: 6px;
+      border-bottom: 2px solid #000; }
+    h1 { font-size: 24px; line-height: 1.15; }
+    h2 { font-size: 11px; letter-spacing: 0.06em; text-transform: uppercase; margin-bottom: 3px; padding-bottom: 2px;
+      border-bottom: 1px solid #000; }
+    section { margin-top: 12px; }
+    svg { display: block; width: 100%; }
+    table { width: 100%; border-collapse: collapse; }
+    th, td { padding: 2px 10px 2px 0; text-align: left; vertical-align: top; }
+    tr, .unbroken { break-inside: avoid; page-break-inside: avoid; }
+    .details { break-before: page; page-break-before: always; }
+    .scale { margin-left: 6px; font-weight: 400; letter-spacing: 0; text-transform: none; color: #444; }
+    .period { flex: none; text-align: right; }
+    .subtle, .footnote { color: #444; }
+    .footnote { font-size: 9.5px; margin: 3px 0; }
+    .nowrap { white-space: nowrap; }
+    .item { display: inline-block; margin-right: 12px; }
+    .question { padding: 6px 10px; border: 1px solid #000; border-radius: 4px; }
+    .disclaimer { margin-top: 14px; padding-top: 5px; border-top: 1px solid #999; font-size: 9.5px; color: #444; }
+    .ruled th { font-size: 9.5px; color: #444; white-space: nowrap; }
+    .ruled td { border-top: 1px solid #ccc; }
+    .count { padding: 2px 0 2px 10px; text-align: right; white-space: nowrap; }
+    .facts > tbody > tr > th { width: 84px; white-space: nowrap; }
+    .facts > tbody > tr > td { padding-right: 0; }
+    .months { width: auto; margin: 4px 0; }
+    .months th, .months td { padding: 1px 6px; border: 1px solid #bbb; text-align: center; white-space: nowrap; }
+    .months th { font-size: 9.5px; font-weight: 400; }
+    .months td { font-weight: 700; }
+    .curve { display: flex; align-items: center; gap: 12px; margin: 4px 0; }
+    .curve > :first-child { flex: 0 0 54%; }
+    .grid { table-layout: fixed; margin-top: 7px; font-size: 7.5px; line-height: 12px; }
+    .grid th, .grid td { padding: 0; border: 1px solid #ccc; text-align: center; vertical-align: middle; }
+    .grid th { background: #eee; }
+    .grid th.blank { border: 0; background: none; }
+    .grid .doses td { font-size: 10px; }
+    .grid tr > :first-child, .grid .doses td:first-child { width: 20%; padding: 0 3px; font-size: 8.5px; text-align: left; }
+    .grid .exception { background: #ddd; font-weight: 700; }
+    .columns { display: flex; align-items: flex-start; gap: 2%; margin-bottom: 5px; }
+    .columns-3 > table { width: 32%; }
+    .log { font-size: 9.5px; }
+    .log th, .log td { padding: 1px 8px 1px 0; font-size: 9px; }
+    .log td:first-child { width: 1%; white-space: nowrap; }
+    .log .item { margin-right: 6px; }
+    .columns-1 .log { table-layout: fixed; }
+    .columns-1 th:first-child { width: 18%; }
+    .columns-1 th:nth-child(2) { width: 24%; }
+  </style>`;
+}
