@@ -11,8 +11,8 @@ import { useShallow } from 'zustand/react/shallow';
 import type { AppClient } from '../data/appClient';
 import { createFormatter } from '../domain/format';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { RecoveryView } from './components/RecoveryView';
-import { ClientContext, useAppState, useClient } from './hooks/useClient';
+import { StorageErrorView } from './components/StorageErrorView';
+import { ClientContext, useAppState } from './hooks/useClient';
 import { FormatterContext, useTimeZone } from './hooks/useTime';
 import { Navigation } from './navigation/Navigation';
 import { ConfirmProvider, ToastProvider } from './primitives';
@@ -30,28 +30,16 @@ function SystemChrome(): ReactElement {
 }
 
 function AppContent(): ReactElement | null {
-  const client = useClient();
   const status = useAppState((state) => state.status);
   const locale = useAppState(useShallow((state) => state.locale));
   const timeZone = useTimeZone();
   const formatter = useMemo(() => createFormatter(locale, timeZone), [locale, timeZone]);
 
   if (status === 'loading') return null;
-  if (status === 'storageError') {
-    return (
-      <RecoveryView
-        title="Can't open your data"
-        message="Nothing has been deleted. Unlock your phone, check that it has free storage, and try again."
-        onRetry={() => void client.start()}
-      />
-    );
-  }
   return (
     <FormatterContext value={formatter}>
       <ToastProvider>
-        <ConfirmProvider>
-          <Navigation />
-        </ConfirmProvider>
+        <ConfirmProvider>{status === 'storageError' ? <StorageErrorView /> : <Navigation />}</ConfirmProvider>
       </ToastProvider>
     </FormatterContext>
   );

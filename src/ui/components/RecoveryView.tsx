@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Illustration } from '../illustrations';
@@ -9,6 +9,7 @@ interface RecoveryViewProps {
   title: string;
   message: string;
   onRetry: () => void;
+  children?: ReactNode;
 }
 
 /** A full-screen error that needs neither the navigator nor any data. */

@@ -6,12 +6,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconComponent } from '../primitives';
+import { Icon, Text, type IconComponent } from '../primitives';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { PetsScreen } from '../screens/pets/PetsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { sizes, spacing, typography, useTheme } from '../theme';
+import { sizes, spacing } from '../theme';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = sizes.touchTarget + spacing.md;
@@ -23,7 +23,6 @@ function getIconOptions(icon: IconComponent): BottomTabNavigationOptions {
 }
 
 export function TabNavigator(): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -31,11 +30,12 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         // A hidden tab does not render when a dose is logged.
         freezeOnBlur: true,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textSubtle,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.caption,
+        tabBarLabel: ({ focused, children }) => (
+          <Text variant="caption" color={focused ? 'accent' : 'textSubtle'} numberOfLines={1} allowFontScaling={false}>
+            {children}
+          </Text>
+        ),
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
       }}
     >

@@ -45,7 +45,7 @@ interface ProgressRingProps extends ProgressProps {
 }
 
 export function ProgressRing({ size, strokeWidth = BAR_HEIGHT, children, ...props }: ProgressRingProps): ReactElement {
-  const { colors } = useTheme();
+  const { tones } = useTheme();
   const { foreground } = useToneColors(props.tone ?? 'accent');
   const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
@@ -53,7 +53,7 @@ export function ProgressRing({ size, strokeWidth = BAR_HEIGHT, children, ...prop
     <View {...getAccessibilityProps(props)} style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.arc}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.outline} />
+          <Circle {...circle} stroke={tones.neutral.border} opacity={0.7} />
           {props.fraction > 0 && (
             <Circle
               {...circle}

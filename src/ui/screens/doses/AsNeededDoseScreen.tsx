@@ -18,10 +18,12 @@ import { DoseFormSheet, type SheetHeader } from './DoseFormSheet';
 import { Instructions } from './DoseOverview';
 import { describeLastGiven } from './lastGivenText';
 import { UnavailableSheet } from './UnavailableSheet';
+import { useClearToast } from './useClearToast';
 import { useLogDose } from './useLogDose';
 
 export function AsNeededDoseScreen({ route, navigation }: ScreenProps<'AsNeededDose'>): ReactElement {
   const { clock, createId } = useClient().dependencies;
+  useClearToast();
   const data = useHouseholdData();
   const formatter = useFormatter();
   const nowMs = useNowMs();

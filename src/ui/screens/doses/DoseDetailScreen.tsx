@@ -28,10 +28,15 @@ import { DoseFormSheet, type SheetHeader } from './DoseFormSheet';
 import { DoseStatusBanner, Instructions } from './DoseOverview';
 import { RestartCountBanner } from './RestartCountBanner';
 import { UnavailableSheet } from './UnavailableSheet';
+import { useClearToast } from './useClearToast';
 import { useLogDose } from './useLogDose';
 
 /** `answer` is fixed when the form opens, so a log that arrives meanwhile still raises "Logged twice". */
-type FormState = { initialReport: DoseReport; correctedEntry?: DoseEntry; answer?: ConflictAnswer };
+interface FormState {
+  initialReport: DoseReport;
+  correctedEntry?: DoseEntry;
+  answer?: ConflictAnswer;
+}
 
 function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medication; pet: Pet }): ReactElement {
   const navigation = useNavigation();
@@ -139,6 +144,7 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
 }
 
 export function DoseDetailScreen({ route }: ScreenProps<'DoseDetail'>): ReactElement {
+  useClearToast();
   const data = useHouseholdData();
   const history = useHistory({ startDate: route.params.date, endDate: route.params.date });
   const dose = findDose(data, route.params, useTimeZone());

@@ -10,10 +10,10 @@ import { getCurrentSchedule, getMedicationStatus, type Medication } from '../../
 import { MedicationIcon } from '../../components';
 import { useFormatter, usePetColors, useToday } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
-import { Badge, Pressable, Section, Stack, Text } from '../../primitives';
+import { Badge, ListGroup, Pressable, Section, Stack, Text } from '../../primitives';
 import { spacing } from '../../theme';
 import { describeLastGiven } from '../doses/lastGivenText';
-import { PetGroup } from './DoseList';
+import { PetHeader } from './PetHeader';
 
 interface AsNeededSectionProps {
   data: HouseholdData;
@@ -53,13 +53,14 @@ export const AsNeededSection = memo(function AsNeededSection(props: AsNeededSect
   });
   if (medications.length === 0) return null;
   return (
-    <Section title="As needed" gap="sm">
+    <Section title="As needed">
       {Object.entries(groupBy(medications, ({ petId }) => petId)).map(([petId, petMedications]) => (
-        <PetGroup key={petId} petId={petId}>
+        <ListGroup key={petId}>
+          <PetHeader petId={petId} />
           {petMedications.map((medication) => (
             <AsNeededRow key={medication.id} {...props} medication={medication} />
           ))}
-        </PetGroup>
+        </ListGroup>
       ))}
     </Section>
   );

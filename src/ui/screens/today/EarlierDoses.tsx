@@ -61,7 +61,8 @@ export function EarlierDoses({ data, nowMs, date, onBackToToday }: EarlierDosesP
         </Row>
         <Button label="Back to today" variant="secondary" onPress={onBackToToday} />
       </Card>
-      <DoseList doses={doses} onLog={logEarlierDose} />
+      <DoseList title="Schedule" doses={doses.filter(({ isAsNeeded }) => !isAsNeeded)} onLog={logEarlierDose} />
+      <DoseList title="As needed" doses={doses.filter(({ isAsNeeded }) => isAsNeeded)} onLog={logEarlierDose} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findLastGivenEntry, type Dose } from '../../../domain/doses/dose';
 import type { DoseAction } from '../../../domain/doses/doseEntry';
@@ -10,14 +11,14 @@ import type { HouseholdData } from '../../../domain/householdData';
 import { MINUTE_MS } from '../../../domain/time';
 import { PetAvatar } from '../../components';
 import { useFormatter } from '../../hooks';
-import { Button, Card, Row, Stack, TapShield, Text } from '../../primitives';
-import { spacing, useTheme } from '../../theme';
+import { Appear, Button, Card, Icon, Row, Stack, TapShield, Text } from '../../primitives';
+import { sizes, spacing, useTheme } from '../../theme';
 import { describeLastGiven } from '../doses/lastGivenText';
 import { DayProgress } from './DayRing';
 
 const BUTTON_MIN_WIDTH = 120;
 
-/** `in 25 min`, `due now` or `25 min ago` */
+/** `in 25 min`, `due now` or `due 25 min ago` */
 function describeTimeUntil(remainingMs: number): string {
   if (Math.abs(remainingMs) < MINUTE_MS) return 'due now';
   return remainingMs > 0 ? `in ${formatDuration(remainingMs)}` : `due ${formatDuration(-remainingMs)} ago`;
@@ -47,12 +48,12 @@ export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardP
           <Text variant="label" color="accent" role="heading">
             Next dose
           </Text>
-          <Row gap="none" align="baseline" wrap style={styles.timeLine}>
+          <View style={styles.timeLine}>
             <Text variant="display">{formatter.formatTime(dose.scheduledAt)}</Text>
             <Text variant="secondaryStrong" color={dose.scheduledAt <= nowMs ? 'warning' : 'textSubtle'}>
               {describeTimeUntil(dose.scheduledAt - nowMs)}
             </Text>
-          </Row>
+          </View>
         </Stack>
         {counts.total > 0 && <DayProgress counts={counts} />}
       </Row>
@@ -74,15 +75,25 @@ export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardP
         <Text variant="secondary" style={styles.lastGiven}>
           {describeLastGiven(data, lastEntry, nowMs)}
         </Text>
-        <Button
-          label={isLogged ? 'Logged' : 'Given'}
-          aria-label={`${isLogged ? 'Logged' : 'Given'}, next dose: ${medication.name} for ${pet.name}`}
-          icon={Check}
-          variant={isLogged || isEarlyDose(dose, nowMs) ? 'tinted' : 'primary'}
-          disabled={isLogged}
-          onPress={() => onLog(dose, 'given')}
-          style={styles.button}
-        />
+        {isLogged ? (
+          <Row gap="sm" style={[styles.button, styles.logged]}>
+            <Appear animation="scale">
+              <Icon icon={CircleCheck} size="lg" color="success" />
+            </Appear>
+            <Text variant="bodyStrong" color="success">
+              Logged
+            </Text>
+          </Row>
+        ) : (
+          <Button
+            label="Given"
+            aria-label={`Given, next dose: ${medication.name} for ${pet.name}`}
+            icon={Check}
+            variant={isEarlyDose(dose, nowMs) ? 'tinted' : 'primary'}
+            onPress={() => onLog(dose, 'given')}
+            style={styles.button}
+          />
+        )}
         <TapShield />
       </Row>
     </Card>
@@ -91,8 +102,9 @@ export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardP
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  timeLine: { columnGap: spacing.sm },
+  timeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   footer: { marginTop: 'auto' },
   lastGiven: { flexGrow: 1000, flexBasis: '40%' },
+  logged: { justifyContent: 'center', minHeight: sizes.touchTarget },
   button: { flexGrow: 1, minWidth: BUTTON_MIN_WIDTH },
 });

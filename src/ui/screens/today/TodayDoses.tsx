@@ -38,8 +38,8 @@ export function TodayDoses({ data, nowMs, isHeld, onBeforeLog }: TodayDosesProps
           <DayEndCard data={data} view={view} />
         )}
       </View>
-      <DoseList doses={view.carriedOverDoses} onLog={logDose} isCarriedOver />
-      <DoseList doses={view.doses} onLog={logDose} />
+      <DoseList title="From earlier days" doses={view.carriedOverDoses} onLog={logDose} showDay />
+      <DoseList title="Schedule" doses={view.doses} onLog={logDose} />
     </>
   );
 }

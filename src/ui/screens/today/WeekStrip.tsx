@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +9,7 @@ import type { HouseholdData } from '../../../domain/householdData';
 import { getHistoryWindow } from '../../../domain/plans';
 import { addDays, countDaysBetween, listDates, type LocalDate } from '../../../domain/time';
 import { useFormatter, useHistory, usePlan, useToday } from '../../hooks';
-import { Pressable, Text } from '../../primitives';
+import { Icon, Pressable, Text } from '../../primitives';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { describeCounts } from './countText';
 import { DayRing } from './DayRing';
@@ -48,6 +49,11 @@ const DayButton = memo(function DayButton({ date, counts, isSelected, onSelect }
           {Number(date.slice(8))}
         </Text>
       </DayRing>
+      {counts !== null && counts.missed > 0 && (
+        <View style={styles.missedMark}>
+          <Icon icon={CircleAlert} size="xs" color="warning" />
+        </View>
+      )}
     </Pressable>
   );
 }, isEqual);
@@ -102,6 +108,13 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderRadius: radii.card,
     borderWidth: sizes.outline,
     borderColor: 'transparent',
+  },
+  missedMark: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
   },
   selectedDay: { backgroundColor: tones.accent.tint, borderColor: colors.accent },
 }));

@@ -12,7 +12,7 @@ import type { TodayBanner } from './bannerContext';
 import { useBanners } from './useBanners';
 
 /** More banners than this would push the doses off the first screen. */
-const MAX_VISIBLE_COUNT = 3;
+const MAX_VISIBLE_COUNT = 2;
 
 function CollapsedBanner(props: Pick<TodayBanner, 'title' | 'tone' | 'icon'> & { onPress: () => void }): ReactElement {
   const { title, tone, icon, onPress } = props;

@@ -105,6 +105,7 @@ export function getTimeZoneBanner(context: BannerContext): TodayBanner | null {
   const { data, nowMs, deviceTimeZone, navigation, dismissBanner } = context;
   const { timeZone, isTimeZonePinned } = data.household;
   if (getLocalTime(nowMs, timeZone) === getLocalTime(nowMs, deviceTimeZone)) return null;
+  if (listActiveMedications(context).length === 0) return null;
 
   const key = `timeZone/${timeZone}/${deviceTimeZone}`;
   const openTimeZone = (): void => {
