@@ -1,3 +1,4 @@
+import { cloneDeepWith } from 'es-toolkit/object';
 import { type CallableRequest, type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import type { z } from 'zod';
 
@@ -26,8 +27,13 @@ export function authenticateRequest(request: IncomingRequest): string {
   return request.auth.uid;
 }
 
+/** Firestore rejects an unpaired surrogate, as in text that was cut inside an emoji. UTF-8 encoding makes it U+FFFD. */
+function replaceUnpairedSurrogates(data: unknown): unknown {
+  return cloneDeepWith(data, (value) => (typeof value === 'string' ? Buffer.from(value).toString() : undefined));
+}
+
 export function validateRequest<Data>(schema: z.ZodType<Data>, request: IncomingRequest): Data {
-  const { data, error } = schema.safeParse(request.data);
+  const { data, error } = schema.safeParse(replaceUnpairedSurrogates(request.data));
   if (!error) return data;
   const [issue] = error.issues;
   throw createRefusal('invalidRequest', `${['data', ...(issue?.path ?? [])].join('.')}: ${issue?.message}`);
