@@ -9,7 +9,6 @@ import { DEV_PROJECT_ID, getPorts } from './ports';
 interface EmulatorConnection {
   firebase: FirebaseServices;
   relayUrl: string;
-  backendOrigins: string[];
 }
 
 /** `appAddress` is the `host:port` that served the app. The stack's other ports are at fixed distances from that port. */
@@ -23,9 +22,5 @@ export function connectToEmulators(appName: string, appAddress: string, persiste
   connectAuthEmulator(firebase.auth, getOrigin(ports.auth), { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, hostname, ports.firestore);
   connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
-  return {
-    firebase,
-    relayUrl: getOrigin(ports.relay),
-    backendOrigins: [ports.auth, ports.firestore, ports.functions, ports.relay].map(getOrigin),
-  };
+  return { firebase, relayUrl: getOrigin(ports.relay) };
 }

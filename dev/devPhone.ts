@@ -36,7 +36,7 @@ export function createDevPhone<Notifications extends NotificationCenter>(
   options: DevPhoneOptions<Notifications>,
 ): DevPhone<Notifications> {
   const { name, appAddress, authPersistence, adapters, notifications } = options;
-  const { firebase, relayUrl, backendOrigins } = connectToEmulators(name, appAddress, authPersistence);
+  const { firebase, relayUrl } = connectToEmulators(name, appAddress, authPersistence);
   const push = createFakePush(relayUrl);
   const billing = createFakeBilling();
   const client = createAppClient({
@@ -46,7 +46,7 @@ export function createDevPhone<Notifications extends NotificationCenter>(
       ...adapters.deviceSettings,
       getTimeZone: () => devSettings.getState().timeZone ?? adapters.deviceSettings.getTimeZone(),
     },
-    network: installOfflineSwitch(backendOrigins, firebase.firestore, adapters.network),
+    network: installOfflineSwitch(appAddress, firebase.firestore, adapters.network),
     backend: createFirebaseBackend(firebase),
     notifications,
     push,

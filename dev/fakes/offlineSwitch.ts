@@ -9,12 +9,12 @@ function isOffline(): boolean {
   return devSettings.getState().isOffline;
 }
 
-function interceptFetch(isBackendUrl: (url: string) => boolean): void {
+function interceptFetch(isRemoteUrl: (url: string) => boolean): void {
   const systemFetch = globalThis.fetch;
   globalThis.fetch = async (input, init) => {
     const assertOnline = (): void => {
       const url = typeof input === 'object' && 'url' in input ? input.url : String(input);
-      if (isOffline() && isBackendUrl(url)) throw new TypeError('Network request failed: the offline switch is on');
+      if (isOffline() && isRemoteUrl(url)) throw new TypeError('Network request failed: the offline switch is on');
     };
     assertOnline();
     const response = await systemFetch(input, init);
@@ -24,26 +24,26 @@ function interceptFetch(isBackendUrl: (url: string) => boolean): void {
   };
 }
 
-function interceptXmlHttpRequest(isBackendUrl: (url: string) => boolean): void {
+function interceptXmlHttpRequest(isRemoteUrl: (url: string) => boolean): void {
   globalThis.XMLHttpRequest = class extends XMLHttpRequest {
     override open(method: string, url: string | URL, isAsync = true): void {
-      super.open(method, isOffline() && isBackendUrl(String(url)) ? UNREACHABLE_URL : url, isAsync);
+      super.open(method, isOffline() && isRemoteUrl(String(url)) ? UNREACHABLE_URL : url, isAsync);
     }
   };
 }
 
 /**
- * Makes every request to `backendOrigins` fail while `isOffline` is set, below the Firebase SDK, so that the app meets
- * the errors of a real outage. Returns a monitor that reports the switch as well as `systemMonitor`.
+ * Makes every HTTP request, except those to the bundler at `appAddress`, fail while `isOffline` is set. It works below
+ * the Firebase SDK, so the app meets the errors of a real outage. Returns `systemMonitor` combined with the switch.
  */
 export function installOfflineSwitch(
-  backendOrigins: string[],
+  appAddress: string,
   firestore: Firestore,
   systemMonitor: NetworkMonitor,
 ): NetworkMonitor {
-  const isBackendUrl = (url: string): boolean => backendOrigins.some((origin) => url.startsWith(`${origin}/`));
-  interceptFetch(isBackendUrl);
-  interceptXmlHttpRequest(isBackendUrl);
+  const isRemoteUrl = (url: string): boolean => url.startsWith('http') && !url.startsWith(`http://${appAddress}/`);
+  interceptFetch(isRemoteUrl);
+  interceptXmlHttpRequest(isRemoteUrl);
   onSettingChange(['isOffline'], () => {
     // Closes the open streams. Firestore then retries, and fails, by itself.
     if (isOffline()) void disableNetwork(firestore).then(() => enableNetwork(firestore));

@@ -107,7 +107,7 @@ export function BrowserPickerInput(props: PickerInputProps): ReactElement {
         }}
         onBlur={() => setTypedValue(null)}
         style={{
-          font: `600 ${typography.heading.fontSize}px system-ui`,
+          font: `600 ${typography.heading.fontSize}px -apple-system, Roboto, sans-serif`,
           padding: spacing.md,
           border: `1px solid ${colors.outline}`,
           borderRadius: radii.control,

@@ -1,5 +1,6 @@
 import { Dimensions } from 'react-native';
 import { devSettings } from '../devSettings';
+import { applyFontScaleLimits } from './applyFontScaleLimits';
 
 /** Those of a 390 × 844 iPhone. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -20,6 +21,8 @@ export function simulateDisplay(): void {
     ${hasSafeAreaInsets ? SAFE_AREA_RULE : ''}
   `;
 
+  if (fontScale === 1) return;
+  applyFontScaleLimits(fontScale);
   const reportFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);

@@ -19,10 +19,17 @@ async function signInIfSignedOut(phone: DevPhone, memberIndex: number): Promise<
   if (phone.client.store.getState().status === 'signedOut') await signInAsSampleMember(phone, memberIndex);
 }
 
+/** After a connection error, Firestore's transport loads an image from google.com to test the network. */
+function blockRemoteImages(): void {
+  const policy = { httpEquiv: 'Content-Security-Policy', content: "img-src 'self' data: blob:" };
+  document.head.appendChild(Object.assign(document.createElement('meta'), policy));
+}
+
 /** Creates the simulated phone of this browser window. */
 export function startPreview(): DevPhone {
   const { phoneName, loginMemberIndex } = loadPreviewOptions();
   simulateDisplay();
+  blockRemoteImages();
   const adapters = createBrowserAdapters(phoneName);
   const phone = createDevPhone({
     name: phoneName,

@@ -37,9 +37,9 @@ export interface HouseholdSpec extends Partial<Household> {
 
 export function buildSeedHousehold(spec: HouseholdSpec = {}): HouseholdData {
   const { members = [{}], pets = [], nowMs = Date.now(), historyDays = 0, ...householdFields } = spec;
-  const { id: householdId = randomUUID() } = spec;
-  const startDate = addDays(getLocalDate(nowMs, TIME_ZONE), -historyDays);
-  const createdAt = getInstantMs(startDate, '00:00', TIME_ZONE);
+  const { id: householdId = randomUUID(), timeZone = TIME_ZONE } = spec;
+  const startDate = addDays(getLocalDate(nowMs, timeZone), -historyDays);
+  const createdAt = getInstantMs(startDate, '00:00', timeZone);
   const commonFields = { householdId, updatedAt: createdAt };
 
   const memberships = members.map((member, index) =>

@@ -14,7 +14,7 @@ const SIZES = {
   large: { memberCount: MEMBER_NAMES.length, petGroupCount: 10 },
 };
 
-export interface GeneratorOptions extends Partial<Pick<Household, 'id' | 'tier' | 'tierExpiresAt'>> {
+export interface GeneratorOptions extends Partial<Pick<Household, 'id' | 'timeZone' | 'tier' | 'tierExpiresAt'>> {
   nowMs: number;
   /** `typical` has 2 members and 3 pets; `large` has 10 members and 30 pets. */
   size?: keyof typeof SIZES;
@@ -26,7 +26,7 @@ export interface GeneratorOptions extends Partial<Pick<Household, 'id' | 'tier' 
 export function generateHousehold(options: GeneratorOptions): HouseholdData {
   const { nowMs, size = 'typical', historyDays = 365, seed = 1, ...householdFields } = options;
   const { memberCount, petGroupCount } = SIZES[size];
-  const today = getLocalDate(nowMs, TIME_ZONE);
+  const today = getLocalDate(nowMs, options.timeZone ?? TIME_ZONE);
   const typicalPets = buildTypicalPets(addDays(today, -historyDays), today);
   const pets = Array.from({ length: petGroupCount }, (_, groupIndex) =>
     typicalPets.map((pet) => (groupIndex === 0 ? pet : { ...pet, name: `${pet.name} ${groupIndex + 1}` })),

@@ -56,7 +56,7 @@ export function OverlayPanel({ client, ...panelProps }: PanelProps & { client: A
   );
 }
 
-const overlayStyles = StyleSheet.create({ overlay: { position: 'absolute', bottom: 0, overflow: 'hidden' } });
+const overlayStyles = StyleSheet.create({ overlay: { position: 'absolute', right: 0, bottom: 0, overflow: 'hidden' } });
 
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
