@@ -162,7 +162,7 @@ describe('a dose that was logged today', () => {
       loggedDaily,
       { repeat: 'taper', startDate: TODAY, phases: [buildPhaseValues('5', '08:00', '19:00')] },
     ],
-    ['a taper becomes daily', loggedTaper, { repeat: 'daily', times: ['08:00', '19:00'] }],
+    ['a taper becomes daily', loggedTaper, { repeat: 'daily', doseAmount: '2', times: ['08:00', '19:00'] }],
     ['its time moves within a phase', loggedTaper, { phases: [buildPhaseValues('5', '08:00', '19:00')] }],
     [
       'today moves to another phase',
@@ -201,6 +201,10 @@ describe('a dose that was logged today', () => {
 });
 
 describe('the preview', () => {
+  it('needs a typed amount when a taper becomes daily', () => {
+    expect(fillForm(buildData(TAPER), { repeat: 'daily' }).preview).toBeNull();
+  });
+
   it('starts with a dose that is due now', () => {
     expect(fillForm(buildData(), { doseAmount: '3' }).preview?.nextSlots[0]).toMatchObject({
       date: TODAY,

@@ -101,6 +101,8 @@ export function getMedicationValues(medication: Medication, decimalSeparator: De
   const schedule = getCurrentSchedule(medication);
   return {
     ...getDosingValues(schedule, decimalSeparator),
+    // After a taper, the first phase's amount would be a wrong default.
+    ...(schedule.repeat === 'taper' && { doseAmount: '' }),
     name: medication.name,
     form: medication.form,
     unitChoice: schedule.doseUnit,

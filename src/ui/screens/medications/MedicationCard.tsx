@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import { summarizeSchedule } from '../../../domain/medications/scheduleText';
 import { isLowStock } from '../../../domain/medications/stock';
-import { MedicationIcon } from '../../components';
-import { useFormatter, usePetColors, useToday } from '../../hooks';
+import { useFormatter, useToday } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
-import { Card, Icon, Row, Stack, Text } from '../../primitives';
+import { Card, Icon } from '../../primitives';
+import { MedicationTitle } from './MedicationTitle';
 import { StockLevel, useSupplyText } from './StockLevel';
 import { UnsyncedBadge } from './UnsyncedBadge';
 
@@ -17,7 +17,6 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
   const navigation = useNavigation<RootNavigation>();
   const formatter = useFormatter();
   const today = useToday();
-  const petColors = usePetColors(medication.petId);
   const supplyText = useSupplyText(medication);
   const schedule = getCurrentSchedule(medication);
   const startText = schedule.startDate > today ? `, from ${formatter.formatDate(schedule.startDate, 'short')}` : '';
@@ -28,14 +27,7 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
     >
-      <Row>
-        <MedicationIcon form={medication.form} tone={petColors} />
-        <Stack flex gap="none">
-          <Text variant="subheading">{medication.name}</Text>
-          <Text variant="secondary">{scheduleText}</Text>
-        </Stack>
-        <Icon icon={ChevronRight} />
-      </Row>
+      <MedicationTitle medication={medication} subtitle={scheduleText} trailing={<Icon icon={ChevronRight} />} />
       <StockLevel medication={medication} supplyText={supplyText} />
       <UnsyncedBadge documentId={medication.id} />
     </Card>

@@ -3,7 +3,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { findLiveDocument } from '../../../domain/householdData';
 import { getCurrentSchedule, getMedicationStatus, type Medication } from '../../../domain/medications/medication';
@@ -29,8 +30,15 @@ function MedicationDetail({ medication, pet }: { medication: Medication; pet: Pe
   const openEditor = (): void =>
     navigation.navigate('MedicationEditor', { petId: pet.id, medicationId: medication.id });
 
+  // Stop is at the end of the screen, and the new status and Resume are at its top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (status === 'stopped') scrollRef.current?.scrollTo({ y: 0 });
+  }, [status]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       title="Medication"
       headerRight={canEdit && <IconButton icon={Pencil} aria-label="Edit medication" onPress={openEditor} />}
     >
@@ -52,7 +60,7 @@ function MedicationDetail({ medication, pet }: { medication: Medication; pet: Pe
               icon={Pause}
               tone="warning"
               title="Stop medication"
-              subtitle="Keeps the history. You can resume it."
+              subtitle="Keeps the history"
               onPress={stopMedication}
             />
           )}

@@ -7,16 +7,18 @@ import { getCurrentSchedule, type Medication } from '../../../domain/medications
 import { describeInactiveStatus } from '../../../domain/medications/scheduleHistory';
 import { describeScheduleDates, summarizeSchedule } from '../../../domain/medications/scheduleText';
 import type { Pet } from '../../../domain/pet';
-import { MedicationIcon, PetAvatar } from '../../components';
-import { useFormatter, usePetColors, useToday } from '../../hooks';
+import { useFormatter, useToday } from '../../hooks';
 import { Badge, Card, Divider, Icon, Row, Stack, Text, type IconComponent } from '../../primitives';
+import { MedicationTitle } from './MedicationTitle';
 import { UnsyncedBadge } from './UnsyncedBadge';
 
 function FactRow({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
     <Row align="flex-start">
       <Icon icon={icon} />
-      <Text>{text}</Text>
+      <Stack flex>
+        <Text>{text}</Text>
+      </Stack>
     </Row>
   );
 }
@@ -24,23 +26,11 @@ function FactRow({ icon, text }: { icon: IconComponent; text: string }): ReactEl
 export function MedicationHeader({ medication, pet }: { medication: Medication; pet: Pet }): ReactElement {
   const formatter = useFormatter();
   const today = useToday();
-  const petColors = usePetColors(pet.id);
   const schedule = getCurrentSchedule(medication);
   const inactiveText = describeInactiveStatus(medication, today, formatter);
   return (
     <Card>
-      <Row gap="lg">
-        <MedicationIcon form={medication.form} size="lg" tone={inactiveText ? 'neutral' : petColors} />
-        <Stack flex gap="xs">
-          <Text variant="heading" role="heading">
-            {medication.name}
-          </Text>
-          <Row gap="sm">
-            <PetAvatar pet={pet} size={24} />
-            <Text color="textSubtle">{pet.name}</Text>
-          </Row>
-        </Stack>
-      </Row>
+      <MedicationTitle medication={medication} subtitle={`For ${pet.name}`} isHeading />
       {inactiveText && <Badge label={inactiveText} tone="warning" />}
       <UnsyncedBadge documentId={medication.id} />
       <Divider />

@@ -4,7 +4,7 @@ import { getSupply } from '../../../domain/doses/supply';
 import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import { isLowStock } from '../../../domain/medications/stock';
 import { describeSupply, formatStock } from '../../../domain/medications/supplyText';
-import { useFormatter, useHouseholdData, useNowMs, usePetColors, useTimeZone } from '../../hooks';
+import { useFormatter, useHouseholdData, useNowMs, useTimeZone } from '../../hooks';
 import { ProgressBar, Row, Stack, Text } from '../../primitives';
 
 interface StockLevelProps {
@@ -27,7 +27,6 @@ export function useSupplyText(medication: Medication): string | null {
 /** The stock, its bar and the days left. It renders nothing when no stock is tracked. */
 export function StockLevel({ medication, supplyText, isLarge }: StockLevelProps): ReactElement | null {
   const formatter = useFormatter();
-  const petColors = usePetColors(medication.petId);
   const { stockCount, stockCapacity } = medication;
   if (stockCount === null) return null;
 
@@ -43,7 +42,7 @@ export function StockLevel({ medication, supplyText, isLarge }: StockLevelProps)
           {[isLow && 'Low', supplyText].filter(Boolean).join(' · ')}
         </Text>
       </Row>
-      <ProgressBar fraction={stockCapacity ? stockCount / stockCapacity : 0} tone={isLow ? 'warning' : petColors} />
+      <ProgressBar fraction={stockCapacity ? stockCount / stockCapacity : 0} tone={isLow ? 'warning' : 'accent'} />
     </Stack>
   );
 }

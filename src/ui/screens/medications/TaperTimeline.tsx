@@ -41,11 +41,9 @@ function PhaseRow({ datedPhase, phaseIndex, schedule }: PhaseRowProps): ReactEle
         {!isLast && <View style={styles.line} />}
       </Stack>
       <Stack flex gap="none" style={!isLast && styles.phase}>
-        <Row justify="space-between" gap="xs" wrap style={styles.titleLine}>
-          <Text variant="bodyStrong" color={isPast ? 'textSubtle' : 'text'}>
-            {formatter.formatAmount(phase.doseAmount, schedule.doseUnit)} {describeTiming(phase, formatter)}
-          </Text>
-        </Row>
+        <Text variant="bodyStrong" color={isPast ? 'textSubtle' : 'text'}>
+          {formatter.formatAmount(phase.doseAmount, schedule.doseUnit)} {describeTiming(phase, formatter)}
+        </Text>
         <Row gap="sm" wrap>
           <Text variant="secondary" tabular>
             {dateTexts.join(' – ')} · {formatCount(phase.lengthDays, 'day')}
@@ -80,6 +78,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   currentMarker: { borderColor: colors.accent, backgroundColor: colors.accent },
   line: { flex: 1, width: 2 * sizes.outline, borderRadius: radii.full, backgroundColor: colors.outline },
-  titleLine: { minHeight: MARKER_SIZE },
   phase: { paddingBottom: spacing.md },
 }));

@@ -19,7 +19,7 @@ import { describeDay } from '../../text';
 import { UnsyncedBadge } from '../medications/UnsyncedBadge';
 import { PetCover } from './PetCover';
 
-const COVER_HEIGHT = 156;
+const COVER_HEIGHT = 168;
 
 export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
@@ -41,8 +41,8 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const countText = medications.length > 0 ? formatCount(medications.length, 'medication') : 'No medications';
   const nextTimeText =
     nextSlot && `${describeDay(nextSlot.date, today, formatter)}, ${formatter.formatTime(nextSlot.scheduledAt)}`;
-  const nextText = nextSlot && `${nextTimeText} · ${data.medications[nextSlot.medicationId]?.name}`;
-  const label = [pet.name, petText, countText, nextText && `Next dose: ${nextText}`, hasLowStock && 'Low stock'];
+  const nextText = nextSlot && `Next: ${nextTimeText} · ${data.medications[nextSlot.medicationId]?.name}`;
+  const label = [pet.name, petText, countText, nextText, hasLowStock && 'Low stock'];
 
   return (
     <Card
@@ -60,7 +60,11 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
         {nextText && (
           <Row gap="sm">
             <Icon icon={Clock} size="sm" color="accent" />
-            <Text tabular>{nextText}</Text>
+            <Stack flex>
+              <Text variant="secondaryStrong" tabular>
+                {nextText}
+              </Text>
+            </Stack>
           </Row>
         )}
         <Row gap="sm" wrap>

@@ -22,7 +22,7 @@ import { AccessBanner } from './AccessBanner';
 import { OverLimitBanner } from './OverLimitBanner';
 import { PetCover } from './PetCover';
 
-const COVER_HEIGHT = 188;
+const COVER_HEIGHT = 200;
 
 function PetHeader({ pet }: { pet: Pet }): ReactElement {
   const petColors = usePetColors(pet.id);

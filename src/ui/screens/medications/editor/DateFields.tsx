@@ -40,6 +40,7 @@ export function DatesCard(): ReactElement | null {
       title="Dates"
       icon={CalendarRange}
       summary={`From ${startText}, ${endText}`}
+      defaultExpanded={field.value !== null && field.value < today}
       forceExpanded={fieldState.invalid}
     >
       {hasStartDate && <StartDateField />}

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { parseMedicationValues } from '../../../../domain/forms/medicationForm';
 import { UNITS_BY_FORM } from '../../../../domain/forms/medicationUnits';
@@ -9,9 +9,11 @@ import {
   getReferenceAmount,
   type MedicationValues,
 } from '../../../../domain/forms/medicationValues';
-import type { MedicationForm } from '../../../../domain/medications/medication';
+import { listMedications } from '../../../../domain/householdData';
+import { getMedicationStatus, type MedicationForm } from '../../../../domain/medications/medication';
 import { formatStock } from '../../../../domain/medications/supplyText';
-import { useFormatter } from '../../../hooks';
+import type { Pet } from '../../../../domain/pet';
+import { useFormatter, useHouseholdData, useToday } from '../../../hooks';
 import { Banner, Field, FormTextField, Section, SegmentedControl, SelectField } from '../../../primitives';
 import { ErrorAnchor } from './ErrorAnchor';
 import { FieldRow } from './FieldRow';
@@ -43,9 +45,28 @@ function StockEffectBanner({ initialValues }: { initialValues: MedicationValues 
   );
 }
 
-export function DoseSection(props: { initialValues: MedicationValues; isNew: boolean }): ReactElement {
-  const { initialValues, isNew } = props;
+/** Two members can each add the same medication, which would double its doses. */
+function useDuplicateHint(pet: Pet, medicationId: string | undefined, name: string): string | undefined {
+  const today = useToday();
+  // The list as the form opened, which never holds the medication that this form is saving.
+  const [medications] = useState(listMedications(useHouseholdData(), pet.id));
+  const duplicate = medications
+    .filter((other) => other.id !== medicationId && getMedicationStatus(other, today) === 'active')
+    .find((other) => other.name.toLowerCase() === name.trim().toLowerCase());
+  return duplicate && `${pet.name} already has ${duplicate.name}. Each one gets its own doses and reminders.`;
+}
+
+interface DoseSectionProps {
+  pet: Pet;
+  /** Undefined for a new medication. */
+  medicationId: string | undefined;
+  initialValues: MedicationValues;
+}
+
+export function DoseSection({ pet, medicationId, initialValues }: DoseSectionProps): ReactElement {
+  const isNew = medicationId === undefined;
   const { control, setValue, values } = useMedicationForm();
+  const duplicateHint = useDuplicateHint(pet, medicationId, values.name);
   const units = uniq([...UNITS_BY_FORM[values.form], values.unitChoice, ...(isNew ? [] : [initialValues.unitChoice])]);
   const unitOptions = [
     ...units.filter((unit) => unit !== CUSTOM_UNIT).map((unit) => ({ value: unit, label: unit })),
@@ -60,9 +81,16 @@ export function DoseSection(props: { initialValues: MedicationValues; isNew: boo
   };
 
   return (
-    <Section title="Medication" gap="lg">
+    <Section title={`For ${pet.name}`} gap="lg">
       <ErrorAnchor fieldNames={['name']}>
-        <FormTextField control={control} name="name" label="Name" keypad="name" placeholder="As on the label" />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          keypad="name"
+          placeholder="Medication name"
+          hint={duplicateHint}
+        />
       </ErrorAnchor>
       <Field label="Form">
         <SegmentedControl aria-label="Form" options={FORM_OPTIONS} value={values.form} onChange={selectForm} />

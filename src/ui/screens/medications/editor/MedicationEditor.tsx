@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { Keyboard, useWindowDimensions, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { createMedicationFormSchema, parseMedicationValues } from '../../../../domain/forms/medicationForm';
 import {
@@ -15,8 +15,9 @@ import type { Pet } from '../../../../domain/pet';
 import { PetAvatar } from '../../../components';
 import { useAction, useAppState, useCanEdit, useFormatter, useToday } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/routes';
-import { Button, Card, Row, Screen, Section, Text, useDiscardGuard, useToast } from '../../../primitives';
+import { Button, Card, Screen, Section, useDiscardGuard, useToast } from '../../../primitives';
 import { AccessBanner } from '../../pets/AccessBanner';
+import { useIsLargeText } from '../useIsLargeText';
 import { DatesCard } from './DateFields';
 import { DoseSection } from './DoseSection';
 import { ErrorScrollArea } from './ErrorAnchor';
@@ -27,8 +28,7 @@ import { StockCard } from './StockCard';
 import { useMedicationForm } from './useMedicationForm';
 import { useSaveMedication } from './useSaveMedication';
 
-/** Above this scale the summary ends the form, because in the footer it would leave no room beside the keyboard. */
-const MAX_FOOTER_FONT_SCALE = 1.3;
+const AVATAR_SIZE = 36;
 
 /** After a refused save, any edit checks every field again, because one field can fix another's error. */
 function Revalidator(): null {
@@ -44,7 +44,7 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
   const canEdit = useCanEdit();
   const showToast = useToast();
   const shouldAskPermission = useAppState(({ notificationPermission }) => notificationPermission === 'undetermined');
-  const isSummaryInFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
+  const isSummaryInFooter = !useIsLargeText();
   const scrollRef = useRef<ScrollView>(null);
   const [scrollFieldName, setScrollFieldName] = useState<string | null>(null);
   const clearScrollFieldName = useCallback(() => setScrollFieldName(null), []);
@@ -89,14 +89,15 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
   return (
     <FormProvider {...form}>
       {form.formState.isSubmitted && <Revalidator />}
-      <Screen title={medication ? 'Edit medication' : 'New medication'} footer={footer} scrollRef={scrollRef}>
+      <Screen
+        title={medication ? 'Edit medication' : 'New medication'}
+        headerRight={<PetAvatar pet={pet} size={AVATAR_SIZE} />}
+        footer={footer}
+        scrollRef={scrollRef}
+      >
         <ErrorScrollArea scrollRef={scrollRef} fieldName={scrollFieldName} onScrolled={clearScrollFieldName}>
           <AccessBanner />
-          <Row>
-            <PetAvatar pet={pet} />
-            <Text variant="subheading">For {pet.name}</Text>
-          </Row>
-          <DoseSection initialValues={initialValues} isNew={!medication} />
+          <DoseSection pet={pet} initialValues={initialValues} medicationId={medication?.id} />
           <ScheduleSection initialValues={initialValues} />
           <Section title="Optional">
             <DatesCard />

@@ -46,10 +46,10 @@ export function StockCard(): ReactElement {
           label={isTaper ? 'Stock used per dose in phase 1' : 'Stock used per dose'}
           value={getStockUseText(values, decimalSeparator)}
           onChangeText={(text) => stockUse.onChange({ text, doseAmount, doseUnit: getDoseUnit(values) })}
-          placeholder={doseAmount.trim() ? `${doseAmount.trim()}, the dose amount` : 'The dose amount'}
+          placeholder={doseAmount}
           keypad="fraction"
           error={errors.stockUse?.message}
-          hint="Change it if you count stock differently, such as tablets for a dose in mg. It follows the amount."
+          hint="The dose amount, unless you count stock differently, such as tablets for a dose in mg."
         />
       </ErrorAnchor>
       <ErrorAnchor fieldNames={['refillThreshold']}>
