@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 
 import { App } from '../../src/ui/App';
 import { navigationRef } from '../../src/ui/navigation/navigationRef';
@@ -12,8 +12,7 @@ afterEach(() => act(stopTestClients));
 
 /** Renders the real app on a started client, and resolves when its first screen is shown. */
 export async function renderApp(client: TestClient): Promise<void> {
-  render(<App client={client} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await renderAsync(<App client={client} />);
 }
 
 export async function openRoute<Name extends keyof RouteParams>(name: Name, params?: RouteParams[Name]): Promise<void> {

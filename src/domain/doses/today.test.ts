@@ -153,3 +153,10 @@ describe('supply', () => {
     expect(getSupply(data, getMedication(data), parseInstant('2027-03-08 06:00'), TIME_ZONE)).toEqual(expected);
   });
 });
+
+it("keeps a logged carried-over dose on a phone whose clock is behind the server's", () => {
+  const data = buildData({ times: buildDoseTimes('23:00') });
+  const loggedData = commitLog(data, getDose(data, '2027-03-08 23:00'), '2027-03-10 00:01');
+
+  expect(listCarriedOverDates(loggedData, '2027-03-09 23:59')).toEqual(['2027-03-08']);
+});

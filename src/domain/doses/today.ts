@@ -64,9 +64,7 @@ function findCarriedOverDose(
   if (!dose) return null;
 
   if (dose.entries.length > 0) {
-    return dose.entries.some(({ serverReceivedAt }) => getLocalDate(serverReceivedAt, timeZone) === today)
-      ? dose
-      : null;
+    return dose.entries.some(({ serverReceivedAt }) => getLocalDate(serverReceivedAt, timeZone) >= today) ? dose : null;
   }
   const isNextDoseDue = listSlots(medication, today, timeZone).some(({ scheduledAt }) => scheduledAt <= nowMs);
   return isNextDoseDue ? null : dose;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { Pet } from '../../domain/pet';
@@ -14,7 +14,7 @@ interface PetAvatarProps {
 }
 
 /** The pet's photo, or a face in the pet's color. It is decorative: show the name beside it. */
-export function PetAvatar({ pet, size = 40, shape = 'circle' }: PetAvatarProps): ReactElement {
+export const PetAvatar = memo(function PetAvatar({ pet, size = 40, shape = 'circle' }: PetAvatarProps): ReactElement {
   const { fill, tint, border } = getIdentityColors(useTheme(), pet.colorIndex);
   const frame = { width: size, height: size, borderRadius: shape === 'circle' ? radii.full : radii.card };
   return (
@@ -26,7 +26,7 @@ export function PetAvatar({ pet, size = 40, shape = 'circle' }: PetAvatarProps):
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 1 },

@@ -103,6 +103,7 @@ export function MultiChipGroup<Value>({
           role="checkbox"
           selected={values.includes(value)}
           onPress={() => toggleValue(value)}
+          style={styles.toggle}
         />
       ))}
     </Row>
@@ -111,6 +112,7 @@ export function MultiChipGroup<Value>({
 
 const styles = StyleSheet.create({
   chip: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  toggle: { minWidth: '22%', paddingHorizontal: spacing.sm },
   segment: { flexGrow: 1, paddingHorizontal: spacing.sm },
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   scrollContent: { paddingHorizontal: spacing.gutter },

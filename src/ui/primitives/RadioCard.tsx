@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../theme';
 import { useChoiceStyles, type ChoiceOption, type SingleChoiceProps } from './choice';
@@ -9,6 +9,8 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+
+const COLUMN_MIN_WIDTH = 130;
 
 interface RadioCardProps extends Omit<ChoiceOption<unknown>, 'value'> {
   selected: boolean;
@@ -53,6 +55,7 @@ export function RadioCard({
 
 /** One choice among cards. Two columns become one when large text needs the width. */
 export function RadioCardGroup<Value>(props: SingleChoiceProps<Value> & { columns?: 1 | 2 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row role="radiogroup" aria-label={props['aria-label']} gap="sm" align="stretch" wrap>
       {props.options.map(({ value, ...option }) => (
@@ -61,7 +64,9 @@ export function RadioCardGroup<Value>(props: SingleChoiceProps<Value> & { column
           {...option}
           selected={value === props.value}
           onPress={() => props.onChange(value)}
-          style={props.columns === 2 ? styles.halfWidth : styles.fullWidth}
+          style={
+            props.columns === 2 ? [styles.halfWidth, { flexBasis: COLUMN_MIN_WIDTH * fontScale }] : styles.fullWidth
+          }
         />
       ))}
     </Row>
@@ -70,7 +75,7 @@ export function RadioCardGroup<Value>(props: SingleChoiceProps<Value> & { column
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  content: { flexGrow: 1, flexShrink: 1 },
+  content: { flex: 1 },
   fullWidth: { width: '100%' },
   halfWidth: { flexGrow: 1, minWidth: '48%' },
 });

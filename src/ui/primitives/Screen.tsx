@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, sizes, spacing, type Spacing } from '../theme';
+import { BodyScrollView } from './BodyScrollView';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ interface LayoutProps {
   footer?: ReactNode;
   /** False when the child is a list that scrolls by itself; it then gets no padding. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollView | null>;
   /** The space between children. */
   gap?: Spacing;
   children: ReactNode;
@@ -33,13 +34,12 @@ function Layout(props: LayoutProps & { header?: ReactNode; bottomInset: number }
       {header}
       <View style={styles.body}>
         {scroll ? (
-          <ScrollView
+          <BodyScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom: bodyInset + spacing.xxl }]}
           >
             {children}
-          </ScrollView>
+          </BodyScrollView>
         ) : (
           children
         )}

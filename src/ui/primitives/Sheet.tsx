@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radii, sizes, spacing } from '../theme';
 import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
+import { BodyScrollView } from './BodyScrollView';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { TapShield } from './TapShield';
@@ -75,9 +76,9 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
             </GestureDetector>
             <IconButton icon={X} aria-label="Close" onPress={closeSheet} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+          <BodyScrollView style={styles.body} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </BodyScrollView>
           {!!footer && (
             <Stack gap="sm" style={styles.footer}>
               {footer}

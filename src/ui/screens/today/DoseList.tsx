@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import type { Dose } from '../../../domain/doses/dose';
 import type { DoseAction } from '../../../domain/doses/doseEntry';
@@ -9,6 +9,8 @@ import { useFormatter, useToday } from '../../hooks';
 import { ListGroup, Section, Text } from '../../primitives';
 import { describeDay } from '../../text';
 import { PetHeader } from './PetHeader';
+
+const INITIAL_CARD_COUNT = 2;
 
 interface TimeCardProps {
   doses: Dose[];
@@ -43,13 +45,17 @@ const TimeCard = memo(function TimeCard({ doses, onLog, showDay }: TimeCardProps
 
 /** One card for each time in `doses`, which must be in time order, with its doses by pet. A log renders only its card. */
 export function DoseList({ title, doses, ...props }: TimeCardProps & { title: string }): ReactElement | null {
+  // The cards below the first screen follow in a second render, so a long list does not delay the launch.
+  const cardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
   if (doses.length === 0) return null;
   const groups = groupBy(doses, ({ date, scheduledAt }) => `${date}/${scheduledAt}`);
   return (
     <Section title={title}>
-      {Object.entries(groups).map(([groupKey, groupDoses]) => (
-        <TimeCard key={groupKey} doses={groupDoses} {...props} />
-      ))}
+      {Object.entries(groups)
+        .slice(0, cardCount)
+        .map(([groupKey, groupDoses]) => (
+          <TimeCard key={groupKey} doses={groupDoses} {...props} />
+        ))}
     </Section>
   );
 }

@@ -1,0 +1,77 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildUser, createTestClient } from '../../dev/testing/createTestClient';
+import { buildHouseholdData, MEMBER_ID, parseInstant } from '../../dev/testing/fixtures';
+import { getRouteName, renderApp, renderScreen } from '../../dev/testing/renderScreen';
+import { navigationRef } from './navigation/navigationRef';
+
+const INVITE_ROUTE_PARAMS = { inviteCode: 'AB2CD3EF' };
+const nowMs = parseInstant('2027-03-08 08:02');
+
+async function launchFromInviteLink(options: Parameters<typeof createTestClient>[0]) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('dosetail://join/AB2CD3EF');
+  const client = await createTestClient(options);
+  await renderApp(client);
+  return client;
+}
+
+describe('an invite link', () => {
+  it('opens JoinHousehold while signed in', async () => {
+    await launchFromInviteLink({});
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'JoinHousehold', params: INVITE_ROUTE_PARAMS });
+  });
+
+  it('reaches Welcome while signed out', async () => {
+    await launchFromInviteLink({ data: null });
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Welcome', params: INVITE_ROUTE_PARAMS });
+  });
+
+  it.each([
+    ['is offered again after a sign-in that did not join', undefined, 'JoinHousehold'],
+    ['is complete after a sign-in that joined', MEMBER_ID, 'Today'],
+  ])('%s', async (_, userId, expectedRouteName) => {
+    const client = await launchFromInviteLink({ data: null });
+    const data = buildHouseholdData();
+
+    await act(async () => client.store.setState({ status: 'signedIn', data, user: buildUser(data, userId) }));
+
+    expect(getRouteName()).toBe(expectedRouteName);
+  });
+});
+
+it('opens the dose of a tapped notification', async () => {
+  const { client } = await renderScreen('Settings', undefined, { nowMs });
+  const requestedDose = { medicationId: 'medication-1', date: '2027-03-08', doseTimeId: 't0700' };
+
+  await act(async () => client.store.setState({ requestedDose }));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'DoseDetail', params: requestedDose });
+  expect(client.store.getState().requestedDose).toBeNull();
+});
+
+it('leaves a pushed screen for Welcome on sign-out', async () => {
+  const { client } = await renderScreen('PetDetail', { petId: 'pet-1' });
+
+  await act(async () => void (await client.signOut()));
+
+  expect(getRouteName()).toBe('Welcome');
+});
+
+it('recovers from a render error with the queue intact', async () => {
+  const { client } = await renderScreen('Today', undefined, { nowMs });
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: /^Given, next dose/ })));
+  const { locale } = client.store.getState();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  await act(async () => client.store.setState({ locale: { ...locale, languageTag: 'not a language tag' } }));
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await act(async () => client.store.setState({ locale }));
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
+  consoleError.mockRestore();
+
+  expect(screen.getByText('Given by Ana at 08:02')).toBeOnTheScreen();
+  expect(client.store.getState().pendingChanges).toHaveLength(1);
+});
