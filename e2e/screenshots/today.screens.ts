@@ -110,7 +110,7 @@ test('banners and overdue doses', async ({ openPhone }) => {
     await client.reminders.reconcile();
   });
   await saveScreenshots(phone, 'today-banners');
-  await phone.page.getByRole('button', { name: /more notices/ }).click();
+  await phone.page.getByRole('button', { name: /and 2 more/ }).click();
   await phone.page.getByRole('button', { name: /running low/ }).click();
   await saveScreenshots(phone, 'today-banners-all', FULL_LENGTH);
 

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing, useIsTextLarge } from '../theme';
 import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { BodyScrollView } from './BodyScrollView';
@@ -48,6 +48,17 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
       if (translationY > DISMISS_DISTANCE) closeSheet();
     });
 
+  // Large text would make a fixed title fill the sheet, so it scrolls with the body.
+  const isTextLarge = useIsTextLarge();
+  const titleText = (
+    <Stack gap="none">
+      <Text variant="subheading" role="heading">
+        {title}
+      </Text>
+      {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+    </Stack>
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
       <Backdrop onPress={closeSheet} />
@@ -66,17 +77,13 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.titleArea}>
                 {leading}
-                <Stack flex gap="none">
-                  <Text variant="subheading" role="heading">
-                    {title}
-                  </Text>
-                  {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
-                </Stack>
+                {!isTextLarge && <Stack flex>{titleText}</Stack>}
               </View>
             </GestureDetector>
             <IconButton icon={X} aria-label="Close" onPress={closeSheet} />
           </Row>
           <BodyScrollView style={styles.body} contentContainerStyle={styles.content}>
+            {isTextLarge && titleText}
             {children}
           </BodyScrollView>
           {!!footer && (

@@ -34,6 +34,6 @@ export function Text({ variant = 'body', color, align, tabular, style, ...props 
 
 const styles = StyleSheet.create({
   ...typography,
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

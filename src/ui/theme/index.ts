@@ -1,3 +1,4 @@
 export * from './ThemeProvider';
 export * from './themes';
 export * from './tokens';
+export * from './useIsTextLarge';

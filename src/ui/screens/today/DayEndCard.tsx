@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit/array';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +10,7 @@ import { listMedications, type HouseholdData } from '../../../domain/householdDa
 import { addDays } from '../../../domain/time';
 import { useFormatter } from '../../hooks';
 import { Illustration } from '../../illustrations';
-import { Card, Stack, Text } from '../../primitives';
+import { Card, IconBadge, Stack, Text } from '../../primitives';
 import { describeDay } from '../../text';
 import { describeCounts } from './countText';
 
@@ -32,14 +33,14 @@ export function DayEndCard({ data, view }: { data: HouseholdData; view: TodayVie
   const title = isAllDone ? 'All done for today' : 'Nothing scheduled today';
   return (
     <Card tone={isAllDone ? 'accent' : undefined} style={styles.card}>
-      {unloggedCount === 0 && <Illustration scene="asleep" width={168} />}
+      {unloggedCount > 0 ? <IconBadge icon={ClockAlert} tone="warning" /> : <Illustration scene="asleep" width={168} />}
       <Stack gap="xs">
         <Text variant="subheading" role="heading" align="center">
           {unloggedCount > 0 ? `${formatCount(unloggedCount, 'dose')} not logged` : title}
         </Text>
         {unloggedCount > 0 && (
           <Text color="textSubtle" align="center">
-            Nothing else is due today. If it was given, you can still log it below.
+            Nothing else is due today. You can still log a late dose below.
           </Text>
         )}
         {isAllDone && <Text align="center">{describeCounts(view.counts)}</Text>}
@@ -50,5 +51,5 @@ export function DayEndCard({ data, view }: { data: HouseholdData; view: TodayVie
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center' },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

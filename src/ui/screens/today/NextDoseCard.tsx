@@ -12,7 +12,7 @@ import { MINUTE_MS } from '../../../domain/time';
 import { PetAvatar } from '../../components';
 import { useFormatter } from '../../hooks';
 import { Appear, Button, Card, Icon, Row, Stack, TapShield, Text } from '../../primitives';
-import { sizes, spacing, useTheme } from '../../theme';
+import { sizes, spacing, useIsTextLarge, useTheme } from '../../theme';
 import { describeLastGiven } from '../doses/lastGivenText';
 import { DayProgress } from './DayRing';
 
@@ -35,6 +35,7 @@ interface NextDoseCardProps {
 export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardProps): ReactElement | null {
   const formatter = useFormatter();
   const { tones } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const lastEntry = useMemo(() => findLastGivenEntry(data, dose.medicationId), [data, dose.medicationId]);
   const medication = data.medications[dose.medicationId];
   const pet = data.pets[dose.petId];
@@ -55,10 +56,10 @@ export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardP
             </Text>
           </View>
         </Stack>
-        {counts.total > 0 && <DayProgress counts={counts} />}
+        {counts.total > 0 && !isTextLarge && <DayProgress counts={counts} />}
       </Row>
       <Row>
-        <PetAvatar pet={pet} size={44} />
+        {!isTextLarge && <PetAvatar pet={pet} size={44} />}
         <Stack flex gap="none">
           <Text variant="subheading">{medication.name}</Text>
           <Text color="textSubtle">

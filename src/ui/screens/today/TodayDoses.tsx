@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTodayView } from '../../../domain/doses/today';
@@ -19,18 +20,28 @@ interface TodayDosesProps {
 
 export function TodayDoses({ data, nowMs, isHeld, onBeforeLog }: TodayDosesProps): ReactElement {
   const timeZone = useTimeZone();
-  const logDose = useLogDose(onBeforeLog);
   const view = useMemo(() => getTodayView(data, nowMs, timeZone), [data, nowMs, timeZone]);
   const nextDoseKey = useHeldValue(view.nextDose?.key, isHeld);
   const nextDose = [...view.carriedOverDoses, ...view.doses].find(({ key }) => key === nextDoseKey);
-  // The card never shrinks, so the list stays in place when a shorter dose follows a longer one.
+
+  // From a tap until the user leaves the screen the card does not shrink, so a shorter one does not pull the list up.
+  const cardHeightRef = useRef(0);
   const [cardMinHeight, setCardMinHeight] = useState(0);
+  useFocusEffect(useCallback(() => () => setCardMinHeight(0), []));
+  const logDose = useLogDose(
+    useCallback(() => {
+      setCardMinHeight(cardHeightRef.current);
+      onBeforeLog();
+    }, [onBeforeLog]),
+  );
 
   return (
     <>
       <View
         style={{ minHeight: cardMinHeight }}
-        onLayout={({ nativeEvent }) => setCardMinHeight(Math.max(cardMinHeight, Math.floor(nativeEvent.layout.height)))}
+        onLayout={({ nativeEvent }) => {
+          cardHeightRef.current = nativeEvent.layout.height;
+        }}
       >
         {nextDose ? (
           <NextDoseCard data={data} nowMs={nowMs} dose={nextDose} counts={view.counts} onLog={logDose} />

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useState, type ReactElement } from 'reac
 
 import { listMedications, listPets } from '../../../domain/householdData';
 import { getHistoryWindow } from '../../../domain/plans';
-import { addDays, type LocalDate } from '../../../domain/time';
+import { countDaysBetween, type LocalDate } from '../../../domain/time';
 import { useAppState, useFormatter, useHouseholdData, useNowMs, usePlan, useToday } from '../../hooks';
 import { LoadingState, TabScreen } from '../../primitives';
 import { describeDay } from '../../text';
@@ -44,11 +44,12 @@ export function TodayScreen(): ReactElement {
   );
 
   const date = earlierDate ?? today;
+  const ageDays = countDaysBetween(date, today);
   const hasSchedule = isFirstSyncComplete && listMedications(data).length > 0;
 
   return (
     <TabScreen
-      title={date < addDays(today, -1) ? formatter.formatDate(date, 'short') : describeDay(date, today, formatter)}
+      title={ageDays > 1 ? `${ageDays} days ago` : describeDay(date, today, formatter)}
       subtitle={formatter.formatDate(date, 'long')}
       headerRight={<HeaderActions selectedDate={date} onSelectDate={hasSchedule ? selectDate : undefined} />}
       footer={isSyncBannerVisible && <SyncBanner />}

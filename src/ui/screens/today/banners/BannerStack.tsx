@@ -1,5 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -44,7 +43,7 @@ export const BannerStack = memo(function BannerStack({ data, notices }: BannerSt
     isShowingAll || banners.length <= MAX_VISIBLE_COUNT ? banners : banners.slice(0, MAX_VISIBLE_COUNT - 1);
   const isChoiceCurrent = choice?.firstKey === firstKey && visibleBanners.some(({ key }) => key === choice.key);
   const expandedKey = isChoiceCurrent ? choice.key : firstKey;
-  const hiddenCount = banners.length - visibleBanners.length;
+  const [firstHiddenBanner, ...otherHiddenBanners] = banners.slice(visibleBanners.length);
 
   return (
     <Stack gap="sm">
@@ -59,11 +58,11 @@ export const BannerStack = memo(function BannerStack({ data, notices }: BannerSt
           <CollapsedBanner key={key} {...banner} onPress={() => setChoice({ key, firstKey })} />
         ),
       )}
-      {hiddenCount > 0 && (
+      {firstHiddenBanner && (
         <CollapsedBanner
-          title={`${hiddenCount} more notices`}
-          tone="neutral"
-          icon={Ellipsis}
+          tone={firstHiddenBanner.tone}
+          icon={firstHiddenBanner.icon}
+          title={`${firstHiddenBanner.title}, and ${otherHiddenBanners.length} more`}
           onPress={() => setIsShowingAll(true)}
         />
       )}
