@@ -66,7 +66,14 @@ function buildResponsePayload(actionIdentifier: string, content: object = { data
       date: isIos ? FIRE_AT_MS / 1000 + 0.25 : FIRE_AT_MS + 250,
       request: {
         identifier: request.id,
-        content: { title: request.title, body: request.body, categoryIdentifier: 'dose_reminder', ...content },
+        content: {
+          title: request.title,
+          subtitle: null,
+          body: request.body,
+          sound: 'default',
+          categoryIdentifier: 'dose_reminder',
+          ...content,
+        },
         trigger: isIos
           ? { class: 'UNTimeIntervalNotificationTrigger', type: 'timeInterval', seconds: 3600, repeats: false }
           : { type: 'date', value: FIRE_AT_MS, repeats: false, channelId: 'dose_reminders_v1' },

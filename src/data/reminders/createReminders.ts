@@ -124,7 +124,8 @@ export function createReminders(client: ReminderClient): Reminders {
         )
         .catch(reportFailure('storing a push'));
     }
-    await refresh();
+    // In the foreground, the live listener delivers the documents.
+    await (lifecycle.isForeground() ? reconciler.run(true) : refresh());
   }
 
   function start(): void {

@@ -57,7 +57,7 @@ export interface Reminders {
   refresh(): Promise<void>;
   /** Stores the action, then makes one attempt to upload it. */
   handleResponse(response: NotificationResponse): Promise<void>;
-  /** Stores the push and silences its dose, then fetches the changes that it announces. */
+  /** Stores the push and silences its dose. In the background, it then fetches the changes. */
   handlePush(message: SilentPush): Promise<void>;
   requestPermission(): Promise<NotificationPermission>;
   /** Resolves to false when the OS refuses the notification. */

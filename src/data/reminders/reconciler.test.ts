@@ -236,6 +236,16 @@ describe('a push', () => {
     expect(await listPendingOnDate(client, DATE)).toEqual(EVENING_NOTIFICATIONS);
   });
 
+  it('in the background is followed by a fetch of the changes', async () => {
+    const { push, lifecycle, backend } = await createPhone();
+    jest.spyOn(lifecycle, 'isForeground').mockReturnValue(false);
+    const fetchDocuments = jest.spyOn(backend, 'fetch');
+
+    await push.receive({ kind: 'schedule', householdId: HOUSEHOLD_ID, version: 5 });
+
+    expect(fetchDocuments).toHaveBeenCalled();
+  });
+
   it('for another household is ignored', async () => {
     const { client, push } = await createPhone();
 

@@ -10,9 +10,9 @@ import { Banner, Button, IconBadge, Row, Sheet, Stack, Text, useToast } from '..
 import { ReminderPreview } from './ReminderPreview';
 
 const BENEFITS = [
-  { icon: Lock, title: 'Log from the lock screen', detail: 'Tap Given, Snooze or Skip without opening the app.' },
+  { icon: Lock, title: 'Log from the lock screen', detail: 'Answer without opening the app.' },
   { icon: Repeat, title: 'One follow-up', detail: 'A second reminder if a dose is still not logged.' },
-  { icon: Users, title: 'Quiet once it’s given', detail: 'It stops when anyone at home logs the dose.' },
+  { icon: Users, title: 'Quiet once it’s given', detail: 'It stops once anyone’s log reaches this phone.' },
 ];
 
 /** Explains reminders before the system prompt, which iOS shows only once. */
@@ -51,7 +51,7 @@ export function NotificationPermissionScreen({ navigation }: ScreenProps<'Notifi
   );
 
   return (
-    <Sheet title="Get a reminder for each dose" subtitle="Only about your pets. Never marketing." footer={footer}>
+    <Sheet title="Get a reminder for each dose" footer={footer}>
       {isDenied && (
         <Banner tone="warning" title="Notifications are blocked" message="Allow them in your phone’s settings." />
       )}
