@@ -4,6 +4,8 @@ import { smtpMailer } from '../../functions/src/signIn/smtpMailer';
 import { sendPush } from '../relay/relayClient';
 import { parseFakeReceipt } from './fakeReceipt';
 
+export { writeBaseline } from './writeBaseline';
+
 const pushSender: PushSender = {
   async sendSilent(userIds, push) {
     const relayUrl = process.env.DEV_RELAY_URL;

@@ -37,12 +37,16 @@ export function generateCallerAddress(): string {
 }
 
 /** The emulator has no front end, so `forwardedFor` stands for the header that the front end would produce. */
-export function createCaller(forwardedFor = generateCallerAddress(), idToken?: string): Caller {
-  const { host, ports, projectId } = getStackAddresses();
+export function createCaller(
+  forwardedFor = generateCallerAddress(),
+  idToken?: string,
+  port = getStackAddresses().ports.functions,
+): Caller {
+  const { host, projectId } = getStackAddresses();
   const headers = { 'X-Forwarded-For': forwardedFor, ...(idToken && { Authorization: `Bearer ${idToken}` }) };
   return {
     async call<Name extends CallableName>(name: Name, data: unknown) {
-      const url = `http://${host}:${ports.functions}/${projectId}/us-central1/${name}`;
+      const url = `http://${host}:${port}/${projectId}/us-central1/${name}`;
       const { result, error } = await postJson<CallableBody<CallableResponses[Name]>>(url, { data }, headers);
       if (error) throw new Error(refusalDetailsSchema.safeParse(error.details).data?.reason ?? error.status);
       return result;
