@@ -121,6 +121,7 @@ describe('Given and Skip', () => {
   it.each([
     ['given', 'Miso · Insulin. Logged twice. Tap to say whether it was the same dose.'],
     ['skipped', 'Miso · Insulin. Tap for details.'],
+    ['snooze', 'Miso · Insulin. Tap for details.'],
   ] as const)('answers %s on a dose that is already logged with one notification', async (action, body) => {
     const { notifications, reminderId } = await createPhone();
     const response = await notifications.performAction(reminderId, 'open');

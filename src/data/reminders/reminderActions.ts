@@ -1,5 +1,5 @@
 import { listDoseEntries } from '../../domain/doses/dose';
-import { type DoseAction, type DoseSlot, getDoseKey } from '../../domain/doses/doseEntry';
+import { type DoseAction, type DoseEntry, type DoseSlot, getDoseKey } from '../../domain/doses/doseEntry';
 import { snoozeTiming } from '../../domain/reminders/timing';
 import { MINUTE_MS } from '../../domain/time';
 import type { NotificationResponse } from './ports';
@@ -11,6 +11,13 @@ type HandledAction = ReminderState['handledActions'][string];
 /** The same by every route on which the OS delivers the action, and different on every phone. */
 export function getActionChangeId({ request, action }: NotificationResponse): string {
   return `${request.requestId}-${action}`;
+}
+
+/** Returns the dose's winning log, unless the action `changeId` wrote it. */
+function findEarlierLog({ store }: ReminderClient, slot: DoseSlot, changeId: string): DoseEntry | null {
+  const { data } = store.getState();
+  const [firstEntry] = data ? listDoseEntries(data, slot) : [];
+  return firstEntry && firstEntry.logId !== changeId ? firstEntry : null;
 }
 
 function markHandled(state: ReminderState, changeId: string, action: HandledAction): ReminderState {
@@ -29,7 +36,7 @@ function storeSnooze(
   const snoozeMs = client.store.getState().preferences.snoozeMinutes * MINUTE_MS;
   const doseKey = getDoseKey(slot);
   return session.update((state) => ({
-    ...markHandled(state, changeId, { createdAt: nowMs, storedLog: null }),
+    ...markHandled(state, changeId, { createdAt: nowMs, storedLog: findEarlierLog(client, slot, changeId) }),
     timings: { ...state.timings, [doseKey]: snoozeTiming(slot, state.timings[doseKey], snoozeMs, nowMs) },
   }));
 }
@@ -49,9 +56,7 @@ async function storeLog(
   });
   if (!result.isSuccess) throw new Error(`logDose for slot ${slot.slotId} failed with reason ${result.reason}`);
 
-  const { data } = client.store.getState();
-  const [firstEntry] = data ? listDoseEntries(data, slot) : [];
-  const storedLog = firstEntry && firstEntry.logId !== changeId ? firstEntry : null;
+  const storedLog = findEarlierLog(client, slot, changeId);
   await session
     .update((state) => markHandled(state, changeId, { createdAt: nowMs, storedLog }))
     .catch(reportFailure(`marking action ${changeId} as handled`));
