@@ -35,15 +35,3 @@ export function addInvite(data: HouseholdData, code: string, overrides: Partial<
 export function getVisibleText({ page }: Phone, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).and(page.locator(':not([aria-hidden="true"] *)'));
 }
-
-export async function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function answerDialog({ page }: Phone, name: string): Promise<void> {
-  await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillField({ page }: Phone, name: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}

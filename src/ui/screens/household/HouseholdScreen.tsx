@@ -13,6 +13,7 @@ import { Banner, ListGroup, ListRow, Section, TabScreen, Text } from '../../prim
 import { TIER_NAMES } from '../../text';
 import { useTheme } from '../../theme';
 import { OverLimitBanner } from '../plans/OverLimitBanner';
+import { FirstSyncState } from './FirstSyncState';
 import { InviteSection } from './InviteSection';
 import { MemberCard } from './MemberCard';
 import { useLeaveHousehold } from './useLeaveHousehold';
@@ -23,9 +24,17 @@ export function HouseholdScreen(): ReactElement {
   const data = useHouseholdData();
   const plan = usePlan();
   const isOwner = useIsOwner();
+  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
   const isOffline = useAppState((state) => state.isOffline);
   const { leaveHousehold, isLeaving } = useLeaveHousehold();
   const members = listMembers(data);
+
+  if (!isFirstSyncComplete)
+    return (
+      <TabScreen title="Household">
+        <FirstSyncState />
+      </TabScreen>
+    );
 
   return (
     <TabScreen title="Household" subtitle={`${formatCount(members.length, 'member')} · ${TIER_NAMES[plan.tier]} plan`}>
@@ -37,7 +46,7 @@ export function HouseholdScreen(): ReactElement {
           message="Inviting, removing and leaving need a connection. You can still log doses."
         />
       )}
-      <OverLimitBanner actions={[{ label: 'See plans', onPress: () => navigation.navigate('Plans') }]} />
+      <OverLimitBanner onSeePlans={() => navigation.navigate('Plans')} />
 
       <Section title="Members">
         {members.map((member) => (

@@ -22,6 +22,7 @@ import {
   useToast,
 } from '../../primitives';
 import { getFailureMessage } from '../../text';
+import { FirstSyncState } from './FirstSyncState';
 import { formatInviteCode, isInviteFailure, validateInviteCode } from './inviteText';
 
 const TITLE = 'Join a household';
@@ -49,6 +50,7 @@ export function JoinHouseholdScreen({ route, navigation }: ScreenProps<'JoinHous
   const showToast = useToast();
   const data = useHouseholdData();
   const isOwner = useIsOwner();
+  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
   const pendingChangeCount = useAppState((state) => state.pendingChanges.length);
   const { control, handleSubmit, setError, formState } = useForm({
     values: { inviteCode: linkedCode ? formatInviteCode(linkedCode) : '' },
@@ -63,6 +65,12 @@ export function JoinHouseholdScreen({ route, navigation }: ScreenProps<'JoinHous
       setError(isInviteFailure(result.reason) ? 'inviteCode' : 'root', { message: getFailureMessage(result.reason) });
   });
 
+  if (!isFirstSyncComplete)
+    return (
+      <Screen title={TITLE}>
+        <FirstSyncState />
+      </Screen>
+    );
   if (isOwner && listMembers(data).length > 1) {
     return (
       <Screen title={TITLE}>

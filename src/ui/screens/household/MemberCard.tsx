@@ -6,6 +6,7 @@ import { getAuthorName } from '../../../domain/householdData';
 import { MemberAvatar } from '../../components';
 import { useAction, useClient, useHouseholdSelector, useIsOwner, useUser } from '../../hooks';
 import { IconButton, ListGroup, ListRow, SwitchRow, useConfirm, useToast } from '../../primitives';
+import { useIsTextLarge } from '../../theme';
 
 function describeRole({ role, canEdit }: Membership): string {
   if (role === 'owner') return 'Owner';
@@ -22,6 +23,7 @@ export function MemberCard({ member }: { member: Membership }): ReactElement {
   const name = useHouseholdSelector((data) => getAuthorName(data, userId));
   const isSelf = useUser().id === userId;
   const isManageable = useIsOwner() && !isSelf;
+  const isTextLarge = useIsTextLarge();
   const [requestedCanEdit, setRequestedCanEdit] = useState<boolean | null>(null);
 
   const setCanEdit = async (canEdit: boolean): Promise<void> => {
@@ -46,7 +48,7 @@ export function MemberCard({ member }: { member: Membership }): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<MemberAvatar userId={userId} />}
+        leading={!isTextLarge && <MemberAvatar userId={userId} />}
         title={isSelf ? `${name} (you)` : name}
         subtitle={describeRole(member)}
         trailing={

@@ -17,6 +17,7 @@ import {
   useConfirm,
   useToast,
 } from '../../primitives';
+import { FirstSyncState } from './FirstSyncState';
 import { getTimeZoneName } from './timeZoneText';
 
 export function TimeZoneScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function TimeZoneScreen(): ReactElement {
   const nowMs = useNowMs();
   const data = useHouseholdData();
   const isOwner = useIsOwner();
+  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
   const deviceTimeZone = useAppState((state) => state.deviceTimeZone);
   const { timeZone: homeTimeZone, isTimeZonePinned, ownerId } = data.household;
   const homeName = getTimeZoneName(homeTimeZone);
@@ -37,13 +39,11 @@ export function TimeZoneScreen(): ReactElement {
     value: false,
     label: "Each phone's own time",
     description: 'A morning dose is due in the morning wherever the phone is. Best when your pet travels with you.',
-    icon: Smartphone,
   };
   const homeOption = {
     value: true,
     label: 'Home time',
     description: `Every phone shows ${homeName} time, so a dose is due for everyone at once. Best when your pet stays home.`,
-    icon: House,
   };
   const currentOption = isTimeZonePinned ? homeOption : localOption;
 
@@ -71,6 +71,13 @@ export function TimeZoneScreen(): ReactElement {
       }));
     if (isConfirmed) await saveTimeZone(deviceTimeZone, isTimeZonePinned, `Home is now on ${deviceName} time`);
   };
+
+  if (!isFirstSyncComplete)
+    return (
+      <Screen title="Time zone">
+        <FirstSyncState />
+      </Screen>
+    );
 
   return (
     <Screen title="Time zone">
@@ -100,7 +107,7 @@ export function TimeZoneScreen(): ReactElement {
         ) : (
           <>
             <ListGroup>
-              <ListRow icon={currentOption.icon} title={currentOption.label} subtitle={currentOption.description} />
+              <ListRow title={currentOption.label} subtitle={currentOption.description} />
             </ListGroup>
             <Banner
               tone="neutral"

@@ -17,11 +17,11 @@ export function useLeaveHousehold(): { leaveHousehold: () => Promise<void>; isLe
 
   const describeConsequences = (): string => {
     if (isOwner) {
-      const petText = petCount > 0 ? `, with its ${formatCount(petCount, 'pet')} and all their records` : '';
+      const petText = petCount > 0 ? `, with ${formatCount(petCount, 'pet')} and every medication and record` : '';
       return `You're the only member, so the household is deleted${petText}. Its plan ends too. This can't be undone.`;
     }
     const destination = ownedHouseholdId ? 'You return to your own household.' : 'You get a household of your own.';
-    return `Its pets and reminders leave this phone, and you need a new invite to come back. ${destination}`;
+    return `The household's pets and reminders leave this phone, and you need a new invite to come back. ${destination}`;
   };
 
   const leaveHousehold = async (): Promise<void> => {

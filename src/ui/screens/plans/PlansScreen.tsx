@@ -1,17 +1,18 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type ScrollView } from 'react-native';
 
 import type { Tier } from '../../../domain/household';
 import { getAuthorName, getPlanUsage } from '../../../domain/householdData';
-import { getExceededLimit, PLANS } from '../../../domain/plans';
+import { PLANS } from '../../../domain/plans';
 import { getLocalDate } from '../../../domain/time';
-import { useFormatter, useHouseholdData, useIsOwner, useNowMs, usePlan } from '../../hooks';
+import { useAppState, useFormatter, useHouseholdData, useIsOwner, useNowMs, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner, Button, Card, EmptyState, Screen, Section, Stack, Text } from '../../primitives';
 import { RESTRICTION_TEXTS, TIER_NAMES } from '../../text';
+import { FirstSyncState } from '../household/FirstSyncState';
 import { BenefitList } from './BenefitList';
 import { OverLimitBanner } from './OverLimitBanner';
 import { PlanCard } from './PlanCard';
@@ -21,9 +22,10 @@ import { getStoreBanner } from './purchaseText';
 import { useOffers } from './useOffers';
 import { usePurchase } from './usePurchase';
 
+const HEADLINE_MAX_WIDTH = 290;
 const DEFAULT_HEADLINE = {
-  title: 'One plan for the whole household',
-  message: 'Reminders and dose logging work on every plan. Members get your plan at no extra cost.',
+  title: 'One plan covers everyone',
+  message: 'Reminders and dose logging work on every plan. Members pay nothing extra.',
 };
 
 function ActivatedView({ onContinue }: { onContinue: () => void }): ReactElement {
@@ -56,6 +58,7 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
   const data = useHouseholdData();
   const currentPlan = usePlan();
   const isOwner = useIsOwner();
+  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
   const formatter = useFormatter();
   const usage = getPlanUsage(data, useNowMs());
   const offers = useOffers();
@@ -78,24 +81,24 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
     AccessibilityInfo.announceForAccessibility(storeBannerTitle);
   }, [storeBannerTitle]);
 
+  if (!isFirstSyncComplete)
+    return (
+      <Screen title="Plans">
+        <FirstSyncState />
+      </Screen>
+    );
   if (purchase.outcome?.status === 'activated') return <ActivatedView onContinue={navigation.goBack} />;
 
-  const footer = isOwner && offers.status !== 'unavailable' && (
-    <>
-      <PurchaseButton selectedPlan={selectedPlan} offers={offers} purchase={purchase} />
-      <Button
-        label="Restore purchase"
-        variant="link"
-        loading={purchase.pendingOperation === 'restore'}
-        onPress={purchase.restorePurchase}
-      />
-    </>
+  const canUseStore = isOwner && offers.status !== 'unavailable';
+  const hasPurchaseAction = selectedPlan !== currentPlan || purchase.unredeemedReceipt !== null;
+  const footer = canUseStore && hasPurchaseAction && (
+    <PurchaseButton selectedPlan={selectedPlan} offers={offers} purchase={purchase} />
   );
 
   return (
     <Screen title="Plans" scrollRef={scrollRef} footer={footer} gap="lg">
       {storeBanner && <Banner {...storeBanner} />}
-      <Stack gap="xs">
+      <Stack gap="xs" style={styles.headline}>
         <Text variant="heading" role="heading" align="center">
           {headline.title}
         </Text>
@@ -114,7 +117,7 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
       )}
       {isExpired && (
         <Banner
-          tone={getExceededLimit(currentPlan, usage) ? 'neutral' : 'warning'}
+          tone="neutral"
           icon={CalendarX}
           title={`${TIER_NAMES[storedTier]} ended on ${expiryText}`}
           message="You're on Free now. Nothing was deleted, and older history returns when you upgrade."
@@ -143,6 +146,18 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
       <Section title={`What ${TIER_NAMES[selectedPlan.tier]} includes`}>
         <BenefitList benefits={listBenefits(selectedPlan)} />
       </Section>
+      {canUseStore && (
+        <Button
+          label="Restore purchase"
+          variant="link"
+          loading={purchase.pendingOperation === 'restore'}
+          onPress={purchase.restorePurchase}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { alignSelf: 'center', maxWidth: HEADLINE_MAX_WIDTH },
+});

@@ -39,10 +39,6 @@ export function PurchaseButton({ selectedPlan, offers, purchase }: PurchaseButto
       />
     );
   }
-  if (offers.status === 'slow' || offers.status === 'failed')
-    return <Button label="Try again" onPress={offers.reload} />;
-  if (selectedPlan === currentPlan)
-    return <Button label={`You're on ${name}`} variant="secondary" disabled onPress={purchasePlan} />;
   if (selectedPlan.tier === 'free') {
     return (
       <Text variant="secondary" align="center">
@@ -51,8 +47,9 @@ export function PurchaseButton({ selectedPlan, offers, purchase }: PurchaseButto
       </Text>
     );
   }
-  if (offers.status === 'loading')
+  if (offers.status === 'loading') {
     return <Button label="Loading prices" variant="secondary" loading onPress={purchasePlan} />;
+  }
   return (
     <Button
       label={`${isUpgrade(currentPlan, selectedPlan) ? 'Upgrade' : 'Switch'} to ${name}`}

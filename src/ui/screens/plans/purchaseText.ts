@@ -36,7 +36,8 @@ function getOutcomeBanner(outcome: PurchaseOutcome): BannerProps | null {
         title: 'Nothing to restore',
         message: 'The store account on this phone has no active Dosetail subscription.',
       };
-    case 'notActivated':
+    case 'deferred':
+    case 'refused':
       return { tone: 'danger', icon: CircleAlert, title: getFailureMessage(outcome.reason) };
   }
 }
@@ -53,7 +54,7 @@ export function getStoreBanner(offers: Offers, purchase: Purchase): BannerProps 
   }
   if (purchase.pendingOperation) return null;
   if (purchase.unredeemedReceipt) {
-    const cause = purchase.outcome?.status === 'notActivated' ? `${getFailureMessage(purchase.outcome.reason)} ` : '';
+    const cause = purchase.outcome?.status === 'deferred' ? `${getFailureMessage(purchase.outcome.reason)} ` : '';
     return {
       tone: 'warning',
       icon: Receipt,
@@ -69,6 +70,7 @@ export function getStoreBanner(offers: Offers, purchase: Purchase): BannerProps 
       icon: offers.status === 'slow' ? Hourglass : CircleAlert,
       title: offers.status === 'slow' ? 'The store is slow to answer' : "Can't reach the store",
       message: 'Check your connection and try again.',
+      actions: [{ label: 'Try again', onPress: offers.reload }],
     };
   }
   return null;

@@ -3,14 +3,16 @@ import { useRef, useState } from 'react';
 import type { FailureReason } from '../../../data/appClient';
 import type { PurchaseResult, RestoreResult } from '../../../data/dependencies';
 import type { Tier } from '../../../domain/household';
-import { useAppState, useClient } from '../../hooks';
+import { useAppState, useClient, useHouseholdSelector } from '../../hooks';
 import { useIsSlow } from '../../hooks/useIsSlow';
 
 type Operation = 'purchase' | 'restore' | 'activate';
 
 export type PurchaseOutcome =
   | { status: 'activated' | 'cancelled' | 'failed' | 'unavailable' | 'nothingToRestore' }
-  | { status: 'notActivated'; reason: FailureReason };
+  | { status: 'refused'; reason: FailureReason }
+  /** The client kept the receipt, and retries it when the network returns. */
+  | { status: 'deferred'; reason: FailureReason; previousExpiresAt: number | null };
 
 export interface Purchase {
   pendingOperation: Operation | null;
@@ -29,14 +31,23 @@ export function usePurchase(): Purchase {
   const client = useClient();
   const { billing } = client.dependencies;
   const unredeemedReceipt = useAppState((state) => state.householdPreferences.unredeemedReceipt);
+  const tierExpiresAt = useHouseholdSelector(({ household }) => household.tierExpiresAt);
   const [pendingRequest, setPendingRequest] = useState<{ operation: Operation } | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
   const isRunningRef = useRef(false);
   const isSlow = useIsSlow(pendingRequest);
+  if (outcome?.status === 'deferred' && unredeemedReceipt === null) {
+    setOutcome(tierExpiresAt === outcome.previousExpiresAt ? null : { status: 'activated' });
+  }
 
   const redeemReceipt = async (receipt: string): Promise<PurchaseOutcome> => {
     const result = await client.redeemPurchase(receipt);
-    return result.isSuccess ? { status: 'activated' } : { status: 'notActivated', reason: result.reason };
+    if (result.isSuccess) return { status: 'activated' };
+    const { reason } = result;
+    const isReceiptKept = client.store.getState().householdPreferences.unredeemedReceipt !== null;
+    return isReceiptKept
+      ? { status: 'deferred', reason, previousExpiresAt: tierExpiresAt }
+      : { status: 'refused', reason };
   };
 
   const redeemStoreResult = async (storeRequest: Promise<PurchaseResult | RestoreResult>): Promise<PurchaseOutcome> => {

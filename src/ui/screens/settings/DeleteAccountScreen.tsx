@@ -5,6 +5,7 @@ import type { FailureReason } from '../../../data/appClient';
 import { useAppState, useClient, useHouseholdData, useUser } from '../../hooks';
 import { Button, ErrorText, Screen, useConfirm, useToast } from '../../primitives';
 import { getFailureMessage } from '../../text';
+import { FirstSyncState } from '../household/FirstSyncState';
 import { listDeletionEffects } from './deletionText';
 import { Statement } from './Statement';
 
@@ -14,6 +15,7 @@ export function DeleteAccountScreen(): ReactElement {
   const showToast = useToast();
   const data = useHouseholdData();
   const user = useUser();
+  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
   const pendingChangeCount = useAppState((state) => state.pendingChanges.length);
   const [isDeleting, setIsDeleting] = useState(false);
   const [failureReason, setFailureReason] = useState<FailureReason | null>(null);
@@ -34,6 +36,13 @@ export function DeleteAccountScreen(): ReactElement {
     else setFailureReason(result.reason);
   };
 
+  if (!isFirstSyncComplete)
+    return (
+      <Screen title="Delete account">
+        <FirstSyncState />
+      </Screen>
+    );
+
   return (
     <Screen
       title="Delete account"
@@ -48,7 +57,7 @@ export function DeleteAccountScreen(): ReactElement {
         icon={TriangleAlert}
         tone="danger"
         heading="This can't be undone"
-        summary="Here is what happens when you delete your account."
+        summary="Here is what happens."
         points={listDeletionEffects(data, user, pendingChangeCount)}
       />
     </Screen>

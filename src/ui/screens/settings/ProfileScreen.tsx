@@ -17,7 +17,7 @@ import {
 } from '../../primitives';
 import { DisplayNameField, useDisplayNameForm } from './DisplayNameField';
 
-const AVATAR_SIZE = 80;
+const AVATAR_SIZE = 64;
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const user = useUser();

@@ -31,6 +31,7 @@ import {
   useConfirm,
 } from '../../primitives';
 import { TIER_NAMES } from '../../text';
+import { useIsTextLarge } from '../../theme';
 import { getTimeZoneName } from '../household/timeZoneText';
 import { describeUnsyncedChanges } from './unsyncedText';
 
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
   const client = useClient();
   const confirm = useConfirm();
   const { runAction } = useAction();
+  const isTextLarge = useIsTextLarge();
   const user = useUser();
   const plan = usePlan();
   const household = useHouseholdSelector((data) => data.household);
@@ -73,7 +75,7 @@ export function SettingsScreen(): ReactElement {
     <TabScreen title="Settings" subtitle="Your account and this phone">
       <Card aria-label={`Profile, ${user.displayName}, ${user.email}`} onPress={() => navigation.navigate('Profile')}>
         <Row gap="lg">
-          <MemberAvatar userId={user.id} size={AVATAR_SIZE} />
+          {!isTextLarge && <MemberAvatar userId={user.id} size={AVATAR_SIZE} />}
           <Stack flex gap="none">
             <Text variant="subheading">{user.displayName}</Text>
             <Text variant="secondary">{user.email}</Text>

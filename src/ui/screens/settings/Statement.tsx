@@ -21,7 +21,7 @@ interface StatementProps {
 export function Statement({ icon, tone = 'accent', heading, summary, points }: StatementProps): ReactElement {
   return (
     <>
-      <Stack gap="sm" align="center">
+      <Stack align="center">
         <IconBadge icon={icon} tone={tone} size="lg" />
         <Text variant="heading" role="heading" align="center">
           {heading}

@@ -88,7 +88,7 @@ export function CodeStep({ email, form, request, onBack }: CodeStepProps): React
 
   return (
     <Screen title="Sign in" onBack={onBack}>
-      <Stack gap="sm" align="center">
+      <Stack align="center">
         <IconBadge icon={MailCheck} size="lg" />
         <Text variant="heading" role="heading" align="center">
           Check your email

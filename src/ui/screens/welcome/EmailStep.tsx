@@ -15,6 +15,7 @@ import type { SignInRequest } from './useSignInRequest';
 
 const LOGO_SIZE = 40;
 const ILLUSTRATION_WIDTH = 240;
+const TAGLINE_MAX_WIDTH = 280;
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
@@ -58,7 +59,7 @@ export function EmailStep({ form, request, isRenewal, onSendCode, onEnterCode }:
         </Row>
         {/* Hidden when the form needs its height to keep the button on screen. */}
         {!isKeyboardVisible && !hasMessage && <Illustration scene="together" width={ILLUSTRATION_WIDTH} />}
-        <Text variant="subheading" align="center">
+        <Text variant="subheading" align="center" style={styles.tagline}>
           {isRenewal ? 'Your sign-in has expired' : 'One medication schedule for everyone who cares for your pet'}
         </Text>
         {isRenewal && (
@@ -116,4 +117,5 @@ export function EmailStep({ form, request, isRenewal, onSendCode, onEnterCode }:
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, paddingVertical: spacing.lg },
+  tagline: { maxWidth: TAGLINE_MAX_WIDTH },
 });
