@@ -2,7 +2,7 @@ import { range as createRange } from 'es-toolkit/math';
 
 import type { Formatter } from '../format';
 import { formatSeconds, LEVEL_LABELS } from '../metrics/metricText';
-import type { MetricSeries } from '../metrics/series';
+import { hasDailyTotals, hasLevels, type MetricSeries } from '../metrics/series';
 import { type DateRange, getInstantMs, listDates } from '../time';
 
 export interface Tick {
@@ -20,6 +20,7 @@ export interface ValueAxis {
 const MAX_VALUE_INTERVAL_COUNT = 4;
 const DURATION_STEPS_SEC = [5, 10, 15, 30, 60, 120, 300, 600, 900];
 const DAY_STEPS = [1, 2, 3, 7, 14, 21, 28];
+const MAX_DAYS_WITH_DAY_TICKS = 120;
 const HOUR_STEPS = [3, 6, 12];
 /** The value axis of a line spans at least this part of the highest value, so that scale noise looks flat. */
 const MIN_LINE_SPAN_RATIO = 0.1;
@@ -45,7 +46,7 @@ function createValueAxis(low: number, high: number, step: number, formatLabel: (
 
 /** Bars and event marks start at 0. A line is fitted to its values. */
 export function getValueAxis({ type, points }: MetricSeries, formatter: Formatter): ValueAxis {
-  if (type === 'appetite' || type === 'urine') {
+  if (hasLevels(type)) {
     const ticks = LEVEL_LABELS.map((label, position) => ({ position, label }));
     return { min: -0.4, max: LEVEL_LABELS.length - 0.6, ticks };
   }
@@ -56,7 +57,7 @@ export function getValueAxis({ type, points }: MetricSeries, formatter: Formatte
   if (type === 'seizure') {
     return createValueAxis(0, high, DURATION_STEPS_SEC.find((step) => step >= minStep) ?? minStep, formatSeconds);
   }
-  if (type === 'water_ml' || type === 'vomiting') {
+  if (hasDailyTotals(type)) {
     return createValueAxis(0, high, getRoundStep(Math.max(1, minStep)), formatter.formatNumber);
   }
   const low = points.reduce((lowest, { value }) => Math.min(lowest, value), high);
@@ -78,7 +79,7 @@ export function listTimeTicks(range: DateRange, maxTickCount: number, formatter:
   }
 
   const dayStep = DAY_STEPS.find((step) => dates.length / step <= maxTickCount);
-  if (dayStep) {
+  if (dayStep && dates.length <= MAX_DAYS_WITH_DAY_TICKS) {
     return dates
       .filter((_, index) => (dates.length - 1 - index) % dayStep === 0)
       .map((date) => ({ position: getInstantMs(date, '12:00', timeZone), label: formatter.formatDate(date, 'short') }));

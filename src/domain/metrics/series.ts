@@ -42,6 +42,10 @@ export function hasDailyTotals(type: MetricType): boolean {
   return type === 'water_ml' || type === 'vomiting';
 }
 
+export function hasLevels(type: MetricType): boolean {
+  return type === 'appetite' || type === 'urine';
+}
+
 function sumByDate(points: SeriesPoint[], timeZone: string): SeriesPoint[] {
   return Object.entries(groupBy(points, ({ date }) => date)).map(([date, dayPoints]) => {
     const total = sumBy(dayPoints, ({ value }) => value);

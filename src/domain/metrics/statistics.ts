@@ -106,7 +106,7 @@ export function listStatistics(series: MetricSeries, formatter: Formatter): Stat
       const levelCounts = countLevels(series);
       const highestCount = Math.max(...levelCounts.map(({ count }) => count));
       const labels = levelCounts.filter(({ count }) => count === highestCount).map(({ label }) => label);
-      const detail = `${highestCount} of ${formatCount(points.length, 'entry', 'entries')}`;
+      const detail = `${highestCount} of ${formatCount(points.length, 'entry', 'entries')}${labels.length > 1 ? ' each' : ''}`;
       return [latest, { label: 'Most often', valueText: labels.join(', '), detail }];
     }
   }

@@ -3,11 +3,11 @@ import { BAND_CAPTION } from '../charts/marks';
 import type { Formatter } from '../format';
 import type { GlucoseCurve } from '../metrics/glucoseCurve';
 import { describeChartScale, getMetricTitle } from '../metrics/metricText';
-import type { MetricSeries } from '../metrics/series';
+import { hasLevels, type MetricSeries } from '../metrics/series';
 import { type Markup, markup } from './markup';
 
 const FONT_SIZE = 9;
-const CURVE_SIZE = { width: 340, height: 100 };
+const CURVE_SIZE = { width: 340, height: 110 };
 const FIGURE_SIZE = { width: 700, height: 130 };
 const LEVEL_FIGURE_SIZE = { width: 700, height: 90 };
 
@@ -24,7 +24,7 @@ function renderSvg(layout: ChartLayout, { width, height }: ChartSize): Markup {
     <path d="${layout.markerLinePath}" fill="none" stroke="#000" stroke-dasharray="1 3"/>
     <path d="${layout.stemPath}" fill="none" stroke="#555"/>
     <path d="${layout.linePath}" fill="none" stroke="#000" stroke-width="1.5"/>
-    <path d="${layout.solidPath}" fill="#333"/>
+    <path d="${layout.solidPath}" fill="#555"/>
     <path d="${layout.markerPath}" fill="#fff" stroke="#000"/>
     ${labels}
   </svg>`;
@@ -39,10 +39,10 @@ export function renderCurveSvg({ series, givenEntries }: GlucoseCurve, formatter
 }
 
 export function renderChartFigure(series: MetricSeries, formatter: Formatter): Markup {
-  const size = series.type === 'appetite' || series.type === 'urine' ? LEVEL_FIGURE_SIZE : FIGURE_SIZE;
+  const size = hasLevels(series.type) ? LEVEL_FIGURE_SIZE : FIGURE_SIZE;
   const layout = layoutChart(series, { ...size, fontSize: FONT_SIZE }, formatter);
   return markup`<section class="unbroken">
-    <h2>${getMetricTitle(series.type)} <span class="scale">${describeChartScale(series)}</span></h2>
+    <h2>${getMetricTitle(series.type)} <span class="aside">${describeChartScale(series)}</span></h2>
     ${renderSvg(layout, size)}
     ${layout.bandPath !== '' && markup`<p class="footnote">${BAND_CAPTION}</p>`}
   </section>`;

@@ -1,11 +1,12 @@
-import { groupBy } from 'es-toolkit/array';
+import { difference, groupBy, partition } from 'es-toolkit/array';
 
-import type { Formatter } from '../format';
+import { formatCount, type Formatter } from '../format';
 import { describeCurveDose } from '../metrics/glucoseCurve';
-import { CONDITION_METRICS } from '../metrics/metric';
-import { CONDITION_LABELS, formatMetricValue, getMetricTitle } from '../metrics/metricText';
-import type { MetricSeries } from '../metrics/series';
+import { CONDITION_METRICS, type MetricType } from '../metrics/metric';
+import { CONDITION_LABELS, getMetricTitle } from '../metrics/metricText';
+import { hasLevels, type MetricSeries } from '../metrics/series';
 import { countLevels, listStatistics } from '../metrics/statistics';
+import type { Condition } from '../pet';
 import { getMonth, listMonths } from '../time';
 import { renderCurveSvg } from './chartSvg';
 import { type Content, type Markup, markup } from './markup';
@@ -27,61 +28,72 @@ function renderGlucoseCurve({ data, glucoseCurve }: ReportContent, formatter: Fo
     ({ instantMs, value }) =>
       markup`<span class="item">${formatter.formatTime(instantMs)} <b>${formatter.formatNumber(value)}</b></span> `,
   );
-  const doseTexts = givenEntries.map((entry) => describeCurveDose(data, entry, formatter));
+  const doses = givenEntries.map(
+    (entry) => markup`<span class="item">${describeCurveDose(data, entry, formatter)}</span> `,
+  );
   return markup`<div class="curve">
     <div>${renderCurveSvg(glucoseCurve, formatter)}</div>
     <div>
       <p><b>Latest curve, ${formatter.formatDate(series.range.startDate, 'medium')}</b> (${series.unit})</p>
       <p>${readings}</p>
-      <p class="subtle">${doseTexts.length > 0 ? `Doses given (triangles): ${doseTexts.join('; ')}` : 'No doses logged as given that day.'}</p>
+      <p class="footnote">${doses.length > 0 ? ['Doses given (triangles): ', doses] : 'No doses logged as given that day.'}</p>
     </div>
   </div>`;
 }
 
-function renderStatistics(series: MetricSeries, formatter: Formatter): Content {
-  const lastPoint = series.points.at(-1);
-  if (!lastPoint) return 'None recorded';
-  if (series.type === 'appetite' || series.type === 'urine') {
-    const counts = countLevels(series).map(({ label, count }) => `${label.toLowerCase()} ${count}`);
-    const dateText = formatter.formatDate(lastPoint.date, 'medium');
-    return markup`<span class="item">Latest <b>${formatMetricValue(series, lastPoint.value, formatter)}</b>
-      <span class="subtle">(${dateText})</span></span> <span class="item">Entries: ${counts.join(', ')}</span>`;
-  }
-  return listStatistics(series, formatter).map(
+function renderStatistics(series: MetricSeries, formatter: Formatter): Markup {
+  const [latest, ...otherStatistics] = listStatistics(series, formatter);
+  if (!latest) return markup`<p>None recorded</p>`;
+  const cells = [latest, ...(hasLevels(series.type) ? [] : otherStatistics)].map(
     ({ label, valueText, detail }) =>
-      markup`<span class="item">${label} <b>${valueText}</b> <span class="subtle">(${detail})</span></span> `,
+      markup`<div><small>${label}</small><b>${valueText}</b><small>${detail}</small></div>`,
   );
+  const levelCells =
+    hasLevels(series.type) &&
+    countLevels(series).map(
+      ({ label, count }) =>
+        markup`<div class="level"><small>${label}</small><b>${formatCount(count, 'entry', 'entries')}</b></div>`,
+    );
+  return markup`<div class="statistics">${cells}${levelCells}</div>`;
 }
 
-function renderBlock(title: string, seriesList: MetricSeries[], content: ReportContent, formatter: Formatter): Markup {
-  const rows = seriesList.map(
-    (series) => markup`<tr>
-      <th>${getMetricTitle(series.type)}</th>
-      <td>
-        ${renderStatistics(series, formatter)}
-        ${series.type === 'glucose' && renderGlucoseCurve(content, formatter)}
-        ${series.type === 'seizure' && series.points.length > 0 && renderSeizuresByMonth(series, formatter)}
-      </td>
-    </tr>`,
-  );
-  return markup`<section class="unbroken"><h2>${title}</h2><table class="facts">${rows}</table></section>`;
+function renderMetricRow(series: MetricSeries, content: ReportContent, formatter: Formatter): Markup {
+  return markup`<tr>
+    <th>${getMetricTitle(series.type)}</th>
+    <td>
+      ${renderStatistics(series, formatter)}
+      ${series.type === 'glucose' && renderGlucoseCurve(content, formatter)}
+      ${series.type === 'seizure' && series.points.length > 0 && renderSeizuresByMonth(series, formatter)}
+    </td>
+  </tr>`;
 }
 
-/** Renders weight, a block for each condition, and one for entries that none of the pet's templates covers. */
+/** A metric that several of the pet's conditions share appears under the first one, and the others refer to it. */
 export function renderConditionBlocks(content: ReportContent, formatter: Formatter): Content {
   const { pet, seriesList } = content;
-  const weight = seriesList.find(({ type }) => type === 'weight');
-  const otherSeries = seriesList.filter((series) => series !== weight);
-  const templateTypes = pet.conditions.flatMap((condition) => CONDITION_METRICS[condition]);
-  const uncoveredSeries = otherSeries.filter(({ type }) => !templateTypes.includes(type));
-  return [
-    weight && markup`<section class="unbroken"><h2>Weight</h2><p>${renderStatistics(weight, formatter)}</p></section>`,
-    pet.conditions.map((condition) => {
-      const conditionSeries = CONDITION_METRICS[condition].flatMap((type) =>
-        otherSeries.filter((series) => series.type === type),
-      );
-      return renderBlock(CONDITION_LABELS[condition], conditionSeries, content, formatter);
-    }),
-    uncoveredSeries.length > 0 && renderBlock('Other records', uncoveredSeries, content, formatter),
-  ];
+  const renderBlock = (title: string, types: MetricType[], sharedTypes: MetricType[] = []): Markup => {
+    const rows = types
+      .flatMap((type) => seriesList.filter((series) => series.type === type))
+      .map((series) => renderMetricRow(series, content, formatter));
+    const sharedText = sharedTypes.map((type) => getMetricTitle(type).toLowerCase()).join(', ');
+    return markup`<section class="unbroken">
+      <h2>${title}</h2>
+      <table class="facts">${rows}</table>
+      ${sharedText !== '' && markup`<p class="subtle">Shown above: ${sharedText}</p>`}
+    </section>`;
+  };
+
+  const listTypes = (conditions: Condition[]): MetricType[] =>
+    conditions.flatMap((condition) => CONDITION_METRICS[condition]);
+  const conditionBlocks = pet.conditions.map((condition, index) => {
+    const earlierTypes = listTypes(pet.conditions.slice(0, index));
+    const [sharedTypes, ownTypes] = partition(CONDITION_METRICS[condition], (type) => earlierTypes.includes(type));
+    return renderBlock(CONDITION_LABELS[condition], ownTypes, sharedTypes);
+  });
+  const otherTypes = difference(
+    seriesList.map(({ type }) => type),
+    listTypes(pet.conditions),
+  );
+  const otherTitle = pet.conditions.length > 0 ? 'Other records' : 'Health records';
+  return [conditionBlocks, otherTypes.length > 0 && renderBlock(otherTitle, otherTypes)];
 }

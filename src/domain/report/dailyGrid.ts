@@ -5,7 +5,7 @@ import type { Formatter } from '../format';
 import { getMonthRange } from '../history/historyMonth';
 import type { MetricType } from '../metrics/metric';
 import { getMetricTitle, LEVEL_LABELS } from '../metrics/metricText';
-import type { MetricSeries, SeriesPoint } from '../metrics/series';
+import { hasLevels, type MetricSeries, type SeriesPoint } from '../metrics/series';
 import { getMonth, listDates, listMonths, type LocalDate, type Month } from '../time';
 import { type Content, type Markup, markup } from './markup';
 import { getSecondDoseStatus, type MedicationSummary, type ReportContent } from './reportContent';
@@ -55,7 +55,7 @@ function listDoseRows({ medication, doses }: MedicationSummary, nowMs: number, f
 }
 
 function listMetricRows({ type, unit, points }: MetricSeries, formatter: Formatter): GridRow[] {
-  const isLevel = type === 'appetite' || type === 'urine';
+  const isLevel = hasLevels(type);
   const getText = ({ value }: SeriesPoint): string =>
     isLevel ? (LEVEL_SYMBOLS[value] ?? '') : formatter.formatNumber(value, 0);
   const label = getMetricTitle(type) + (isLevel ? '' : `, ${unit ?? 'times'}`);
@@ -99,13 +99,13 @@ export function renderDailyGrid(content: ReportContent, formatter: Formatter): C
   );
   if (!firstTable) return null;
 
-  const hasLevels = gridSeries.some(({ type }) => type === 'appetite' || type === 'urine');
+  const hasLevelRows = gridSeries.some(({ type }) => hasLevels(type));
   const levelLegend = LEVEL_LABELS.map((label, level) => `${LEVEL_SYMBOLS[level]} ${label.toLowerCase()}`).join(', ');
   return markup`<section>
     <div class="unbroken">
       <h2>Day by day</h2>
       <p class="footnote">Doses: • given, S skipped, × not logged, 2 given twice, 2? logged twice and unconfirmed.
-        ${hasLevels && `Levels: ${levelLegend}.`} An empty cell has no dose or record.</p>
+        ${hasLevelRows && `Levels: ${levelLegend}.`} An empty cell has no dose or record.</p>
       ${firstTable}
     </div>
     ${otherTables}

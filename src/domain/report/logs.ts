@@ -13,7 +13,7 @@ import { GRID_METRIC_TYPES } from './dailyGrid';
 import { type Content, type Markup, markup } from './markup';
 import type { ReportContent } from './reportContent';
 import { formatFullDateTime } from './reportText';
-import { SUMMARY_CHANGE_COUNT } from './summaryPage';
+import { SUMMARY_CHANGE_COUNT } from './summaryFit';
 
 /** A longer report lists only the doses that differ from the schedule. The daily grid has all of them. */
 const MAX_DAYS_WITH_EVERY_DOSE = 31;
@@ -36,7 +36,7 @@ function renderLog({ title, footnote, headings, rows, tablesPerLine = 1 }: Log):
   const headingRow = markup`<tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr>`;
   const renderRow = (cells: Content[]): Markup => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
   const [firstLine, ...otherLines] = chunk(rows, ROWS_PER_TABLE * tablesPerLine).map((lineRows) => {
-    const tables = chunk(lineRows, Math.ceil(lineRows.length / tablesPerLine)).map(
+    const tables = chunk(lineRows, ROWS_PER_TABLE).map(
       (tableRows) => markup`<table class="ruled log">${headingRow}${tableRows.map(renderRow)}</table>`,
     );
     return markup`<div class="columns columns-${tablesPerLine} unbroken">${tables}</div>`;

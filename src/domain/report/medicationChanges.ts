@@ -24,6 +24,20 @@ function listStart({ scheduleVersions: [firstVersion] }: Medication, formatter: 
   return [{ date: effectiveFrom.date, text: `Records begin: ${describeSchedule(schedule, formatter)}` }];
 }
 
+/** An edit of the dosing also names the dosing that it replaced. */
+function listEdits(medication: Medication, formatter: Formatter): DatedText[] {
+  return medication.scheduleVersions.flatMap((version, index, versions) => {
+    const previous = versions[index - 1];
+    if (!previous) return [];
+    const previousText = describeSchedule(previous.schedule, formatter);
+    const suffix = previousText === describeSchedule(version.schedule, formatter) ? '' : ` (was ${previousText})`;
+    return listScheduleChanges({ ...medication, scheduleVersions: [previous, version] }, formatter).map(({ text }) => ({
+      date: version.effectiveFrom.date,
+      text: text + suffix,
+    }));
+  });
+}
+
 /** Returns the taper steps and the last day of each schedule version, where they fall while that version applied. */
 function listPlannedChanges({ scheduleVersions }: Medication, formatter: Formatter): DatedText[] {
   return scheduleVersions.flatMap(({ schedule, effectiveFrom }, index) => {
@@ -53,13 +67,9 @@ export function listMedicationChanges(
     .flatMap((medication) => {
       const { name, deletedAt } = medication;
       const deletedDate = deletedAt === null ? null : getLocalDate(deletedAt, formatter.timeZone);
-      const edits = listScheduleChanges(medication, formatter).map(({ effectiveFrom, text }) => ({
-        date: effectiveFrom.date,
-        text,
-      }));
       return [
         ...listStart(medication, formatter),
-        ...edits,
+        ...listEdits(medication, formatter),
         ...listPlannedChanges(medication, formatter),
         ...(deletedDate ? [{ date: deletedDate, text: 'Removed from the medication list' }] : []),
       ]

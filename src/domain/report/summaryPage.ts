@@ -9,9 +9,7 @@ import { renderConditionBlocks } from './conditionBlocks';
 import { type Content, type Markup, markup } from './markup';
 import type { MedicationSummary, ReportContent } from './reportContent';
 import { formatDateRange, formatFullDateTime } from './reportText';
-
-/** Page one lists this many of the latest dose changes. With more, the logs list them all. */
-export const SUMMARY_CHANGE_COUNT = 5;
+import { getSummaryFontSize, SUMMARY_CHANGE_COUNT } from './summaryFit';
 
 const STATUS_PREFIXES = { active: '', stopped: 'Stopped. Was ', ended: 'Ended. Was ' };
 
@@ -88,7 +86,7 @@ function renderCoverage({ seriesList, dayCount }: ReportContent): Content {
 /** Renders page one, which a vet can read without the others. */
 export function renderSummaryPage(content: ReportContent, question: string, formatter: Formatter): Markup {
   const questionText = question.trim();
-  return markup`
+  return markup`<div style="font-size: ${getSummaryFontSize(content, questionText)}px">
     ${renderHeader(content, formatter)}
     ${questionText !== '' && markup`<section class="question unbroken"><b>Owner's question:</b> ${questionText}</section>`}
     ${renderMedications(content, formatter)}
@@ -96,5 +94,6 @@ export function renderSummaryPage(content: ReportContent, question: string, form
     ${renderConditionBlocks(content, formatter)}
     ${renderCoverage(content)}
     <p class="disclaimer unbroken">Recorded at home with Dosetail, a personal organizer. It is not a veterinary device and gives
-      no medical advice. Exported ${formatFullDateTime(content.nowMs, formatter)}. Times are in ${formatter.timeZone}.</p>`;
+      no medical advice.<br>Exported ${formatFullDateTime(content.nowMs, formatter)}. Times are in the ${formatter.timeZone} zone.</p>
+  </div>`;
 }

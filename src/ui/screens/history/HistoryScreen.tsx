@@ -1,14 +1,14 @@
 import { sumBy } from 'es-toolkit/math';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getMonthRange, type HistoryDay, listHistoryDays } from '../../../domain/history/historyMonth';
+import { getMonthRange, type HistoryDay } from '../../../domain/history/historyMonth';
 import { clampRange } from '../../../domain/history/ranges';
 import { listMedications } from '../../../domain/householdData';
 import type { Pet } from '../../../domain/pet';
 import { getMonth, listMonths, type LocalDate, type Month } from '../../../domain/time';
-import { useFormatter, useHistory, useHouseholdData, useNowMs } from '../../hooks';
+import { useFormatter, useHouseholdData } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChipGroup, EmptyState, Screen, SectionLabel, Stack, Text } from '../../primitives';
@@ -19,6 +19,7 @@ import { MonthGrid } from './MonthGrid';
 import { PeriodPager } from './PeriodPager';
 import { PetGuard } from './PetGuard';
 import { RecordList } from './RecordList';
+import { useHistoryDays } from './useHistoryDays';
 import { useHistoryWindow } from './useHistoryWindow';
 import { WindowNote } from './WindowNote';
 
@@ -40,7 +41,6 @@ function renderDay({ item }: { item: HistoryDay }): ReactElement {
 
 function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicationId?: string }): ReactElement {
   const data = useHouseholdData();
-  const nowMs = useNowMs();
   const formatter = useFormatter();
   const window = useHistoryWindow();
   const insets = useSafeAreaInsets();
@@ -49,17 +49,11 @@ function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicat
   const [chosenMedicationId, setChosenMedicationId] = useState(initialMedicationId);
 
   // A choice can become invalid while the screen is open, when the plan lapses or a medication is deleted.
-  const monthRange = clampRange(getMonthRange(chosenMonth), window);
-  const month = getMonth(monthRange.startDate);
+  const month = getMonth(clampRange(getMonthRange(chosenMonth), window).startDate);
   const medications = listMedications(data, pet.id);
   const medicationId = medications.find(({ id }) => id === chosenMedicationId)?.id;
 
-  const history = useHistory(clampRange(getMonthRange(month), window));
-  const isReady = history.status === 'ready';
-  const days = useMemo(() => {
-    const query = { month, window, filter: { petId: pet.id, medicationId } };
-    return isReady ? listHistoryDays(data, query, nowMs, formatter.timeZone) : [];
-  }, [isReady, data, month, window, pet.id, medicationId, nowMs, formatter.timeZone]);
+  const { days, history } = useHistoryDays(month, pet.id, medicationId);
   const selectedDate = days.find(({ date, status }) => date === chosenDate && status !== 'empty')?.date ?? null;
   const listedDays = days.filter(({ date, doses }) => doses.length > 0 && date === (selectedDate ?? date)).reverse();
   const isFirstMonth = month === getMonth(window.startDate);
@@ -115,7 +109,7 @@ function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicat
         renderItem={renderDay}
         keyExtractor={({ date }) => date}
         ListHeaderComponent={header}
-        ListEmptyComponent={isReady ? emptyState : <HistoryPlaceholder history={history} />}
+        ListEmptyComponent={history.status === 'ready' ? emptyState : <HistoryPlaceholder history={history} />}
         ListFooterComponent={isFirstMonth ? null : <WindowNote />}
         ListFooterComponentStyle={styles.footer}
         bottomInset={insets.bottom}
