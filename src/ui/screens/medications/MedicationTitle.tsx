@@ -4,31 +4,31 @@ import type { Medication } from '../../../domain/medications/medication';
 import { MedicationIcon } from '../../components';
 import { usePetColors } from '../../hooks';
 import { Row, Stack, Text } from '../../primitives';
-import { useIsLargeText } from './useIsLargeText';
+import { useIsTextLarge } from '../../theme';
 
 interface MedicationTitleProps {
   medication: Medication;
-  subtitle?: string;
+  subtitle: string;
   /** The title of a screen, with a larger icon and name. */
   isHeading?: boolean;
   trailing?: ReactNode;
 }
 
-/** A medication's icon and name. Large text takes the full width, so that a long name breaks between words. */
+/** A medication's icon and name. Large text takes the full width. */
 export function MedicationTitle({ medication, subtitle, isHeading, trailing }: MedicationTitleProps): ReactElement {
   const petColors = usePetColors(medication.petId);
-  const isLargeText = useIsLargeText();
+  const isTextLarge = useIsTextLarge();
   const variant = isHeading ? 'heading' : 'subheading';
   return (
     <Row>
-      {!isLargeText && <MedicationIcon form={medication.form} size={isHeading ? 'lg' : 'md'} tone={petColors} />}
+      {!isTextLarge && <MedicationIcon form={medication.form} size={isHeading ? 'lg' : 'md'} tone={petColors} />}
       <Stack flex gap="none">
-        <Text variant={isLargeText ? 'bodyStrong' : variant} role={isHeading ? 'heading' : undefined}>
+        <Text variant={isTextLarge ? 'bodyStrong' : variant} role={isHeading ? 'heading' : undefined}>
           {medication.name}
         </Text>
         <Text variant="secondary">{subtitle}</Text>
       </Stack>
-      {!isLargeText && trailing}
+      {!isTextLarge && trailing}
     </Row>
   );
 }

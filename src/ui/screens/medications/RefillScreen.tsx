@@ -8,7 +8,8 @@ import { findLiveDocument } from '../../../domain/householdData';
 import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import { addStock } from '../../../domain/medications/stock';
 import { formatStock, getStockUnitLabel } from '../../../domain/medications/supplyText';
-import { useAction, useCanEdit, useClient, useFormatter, useHouseholdData } from '../../hooks';
+import { MedicationIcon } from '../../components';
+import { useAction, useCanEdit, useClient, useFormatter, useHouseholdData, usePetColors } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   Button,
@@ -23,7 +24,6 @@ import {
 } from '../../primitives';
 import { READ_ONLY_TEXT } from '../pets/AccessBanner';
 import { DeletedMedication } from './DeletedMedication';
-import { MedicationTitle } from './MedicationTitle';
 import { StockLevel, useSupplyText } from './StockLevel';
 
 const QUANTITY_OPTIONS = ['10', '30', '60', '100'].map((text) => ({ value: text, label: text }));
@@ -33,6 +33,7 @@ function RefillForm({ medication, petName }: { medication: Medication; petName?:
   const client = useClient();
   const formatter = useFormatter();
   const showToast = useToast();
+  const petColors = usePetColors(medication.petId);
   const { runAction, isRunning } = useAction();
   const [quantityText, setQuantityText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -68,8 +69,12 @@ function RefillForm({ medication, petName }: { medication: Medication; petName?:
   };
 
   return (
-    <Sheet title="Refill" footer={<Button label="Add to stock" loading={isRunning} onPress={saveRefill} />}>
-      <MedicationTitle medication={medication} subtitle={`For ${petName}`} />
+    <Sheet
+      title={`Refill ${medication.name}`}
+      subtitle={`For ${petName}`}
+      leading={<MedicationIcon form={medication.form} tone={petColors} />}
+      footer={<Button label="Add to stock" loading={isRunning} onPress={saveRefill} />}
+    >
       <TextField
         label="Quantity added"
         value={quantityText}

@@ -12,7 +12,7 @@ import { getMedicationStatus } from '../../../domain/medications/medication';
 import { isLowStock } from '../../../domain/medications/stock';
 import type { Pet } from '../../../domain/pet';
 import { describePet } from '../../../domain/petText';
-import { useFormatter, useHouseholdData, useNowMs, usePetColors, useToday } from '../../hooks';
+import { useFormatter, useHouseholdData, useNowMs, useToday } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { Badge, Card, Icon, Row, Stack, Text } from '../../primitives';
 import { describeDay } from '../../text';
@@ -27,7 +27,6 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const formatter = useFormatter();
   const nowMs = useNowMs();
   const today = useToday();
-  const petColors = usePetColors(pet.id);
 
   const medications = listMedications(data, pet.id).filter(
     (medication) => getMedicationStatus(medication, today) === 'active',
@@ -68,7 +67,7 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
           </Row>
         )}
         <Row gap="sm" wrap>
-          <Badge label={countText} icon={Pill} tone={petColors} />
+          <Badge label={countText} icon={Pill} tone="neutral" />
           {hasLowStock && <Badge label="Low stock" icon={TriangleAlert} tone="warning" />}
           <UnsyncedBadge documentId={pet.id} />
         </Row>

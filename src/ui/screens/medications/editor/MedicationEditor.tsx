@@ -16,8 +16,8 @@ import { PetAvatar } from '../../../components';
 import { useAction, useAppState, useCanEdit, useFormatter, useToday } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/routes';
 import { Button, Card, Screen, Section, useDiscardGuard, useToast } from '../../../primitives';
+import { useIsTextLarge } from '../../../theme';
 import { AccessBanner } from '../../pets/AccessBanner';
-import { useIsLargeText } from '../useIsLargeText';
 import { DatesCard } from './DateFields';
 import { DoseSection } from './DoseSection';
 import { ErrorScrollArea } from './ErrorAnchor';
@@ -44,7 +44,8 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
   const canEdit = useCanEdit();
   const showToast = useToast();
   const shouldAskPermission = useAppState(({ notificationPermission }) => notificationPermission === 'undetermined');
-  const isSummaryInFooter = !useIsLargeText();
+  // In large text, a summary in the footer would leave no room above the keyboard.
+  const isSummaryInFooter = !useIsTextLarge();
   const scrollRef = useRef<ScrollView>(null);
   const [scrollFieldName, setScrollFieldName] = useState<string | null>(null);
   const clearScrollFieldName = useCallback(() => setScrollFieldName(null), []);
