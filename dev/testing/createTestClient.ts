@@ -27,7 +27,7 @@ export interface TestClientOptions extends TestDependencyOptions {
   backend?: Backend;
 }
 
-const runningClients = new Set<AppClient>();
+const runningClients = new Set<TestClient>();
 
 export function buildUser(data: HouseholdData, userId = data.household.ownerId): User {
   const { household } = data;
@@ -76,7 +76,9 @@ export async function storeHousehold(
 }
 
 /** Starts a real client on whatever `dependencies.storage` holds. */
-export async function startTestClient(dependencies: TestDependencies): Promise<TestClient> {
+export async function startTestClient<Dependencies extends TestDependencies>(
+  dependencies: Dependencies,
+): Promise<TestClient & { dependencies: Dependencies }> {
   const client = { ...createAppClient(dependencies), dependencies };
   runningClients.add(client);
   await client.start();
@@ -93,14 +95,21 @@ export async function createTestClient(options: TestClientOptions = {}): Promise
 }
 
 /** Returns a new client on the same storage, notifications and backend. */
-export async function restartTestClient(client: TestClient): Promise<TestClient> {
+export async function restartTestClient<Dependencies extends TestDependencies>(
+  client: TestClient & { dependencies: Dependencies },
+): Promise<TestClient & { dependencies: Dependencies }> {
   await client.stop();
   runningClients.delete(client);
-  return startTestClient(client.dependencies);
+  return startTestClient<Dependencies>(client.dependencies);
+}
+
+export async function stopTestClient(client: TestClient): Promise<void> {
+  runningClients.delete(client);
+  await client.stop();
+  await client.dependencies.backend.dispose?.();
 }
 
 /** Clears the timers and listeners of every client. Call it in `afterEach`. */
 export async function stopTestClients(): Promise<void> {
-  await Promise.all([...runningClients].map((client) => client.stop()));
-  runningClients.clear();
+  await Promise.all([...runningClients].map(stopTestClient));
 }

@@ -20,6 +20,7 @@ export interface TestLifecycle extends AppLifecycle {
 }
 
 export interface TestDependencies extends AppDependencies {
+  backend: Backend & { dispose?(): Promise<void> };
   clock: TestClock;
   storage: MemoryStorage;
   network: TestNetwork;

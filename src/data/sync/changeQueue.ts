@@ -89,8 +89,9 @@ export class ChangeQueue {
     }));
   }
 
+  /** Replaces a notice with the same id. */
   addNotice(notice: Notice): Promise<void> {
-    return this.settle([], [notice], null);
+    return this.update((record) => ({ ...record, notices: unionBy([notice], record.notices, ({ id }) => id) }));
   }
 
   dismissNotice(noticeId: string): Promise<void> {
