@@ -4,6 +4,7 @@ import type { SyncedDocument } from '../../src/domain/fields';
 import type { Entitlement, Household, Membership, User } from '../../src/domain/household';
 import { type HouseholdData, listMembers } from '../../src/domain/householdData';
 import { getAdminApp } from '../stack/adminApp';
+import { commitWithRetry } from '../stack/commitWithRetry';
 import { getSeedEmail } from './accounts';
 import { toDocumentSet } from './toDocumentSet';
 
@@ -50,9 +51,9 @@ export async function writeHousehold(data: HouseholdData): Promise<User[]> {
 
   const firestore = getFirestore(getAdminApp());
   for (const batchWrites of chunk(writes, WRITES_PER_BATCH)) {
-    const batch = firestore.batch();
-    batchWrites.forEach(([path, document]) => batch.set(firestore.doc(path), document));
-    await batch.commit();
+    await commitWithRetry((batch) =>
+      batchWrites.forEach(([path, document]) => batch.set(firestore.doc(path), document)),
+    );
   }
   return users;
 }
