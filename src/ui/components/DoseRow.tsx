@@ -3,8 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { getDoseStatus, type Dose, type DoseStatus } from '../../domain/doses/dose';
+import { getDoseStatus, listDoseEntries, type Dose, type DoseStatus } from '../../domain/doses/dose';
 import { getDoseAddress, listDuplicateEntries, listGivenEntries, type DoseAction } from '../../domain/doses/doseEntry';
 import { describeEntry, describeEntryAmount } from '../../domain/doses/doseText';
 import { isEarlyDose } from '../../domain/doses/today';
@@ -29,7 +30,10 @@ interface DoseRowProps {
   showTime?: boolean;
 }
 
-function DoseRowContent({ dose, onLog, showTime }: DoseRowProps): ReactElement {
+function DoseRowContent({ dose: listedDose, onLog, showTime }: DoseRowProps): ReactElement {
+  // The entries come from the store, so the row shows a log before its list has been derived again.
+  const entries = useAppState(useShallow(({ data }) => (data ? listDoseEntries(data, listedDose) : [])));
+  const dose = { ...listedDose, entries };
   const styles = useStyles();
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
@@ -12,7 +12,8 @@ export function BodyScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<
   const navigation = useNavigation();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
-  useImperativeHandle(ref, () => scrollViewRef.current, []);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
+  useScrollToTop(scrollViewRef);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {

@@ -1,12 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { artworkColors, sizes, spacing, useTheme, type Tone, type ToneColors } from '../theme';
+import { sizes, spacing, type Tone, type ToneColors } from '../theme';
 import { Card } from './Card';
 import { Icon, IconBadge, type IconComponent } from './Icon';
 import { Pressable } from './Pressable';
 import { Divider, Stack } from './Stack';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -65,20 +66,20 @@ interface SwitchRowProps extends Pick<
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the switch, so the touch target is as wide as the screen. */
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors, tones } = useTheme();
-  const control = (
-    <Switch
+  return (
+    <Pressable
+      role="switch"
       aria-label={rowProps['aria-label'] ?? rowProps.title}
-      value={value}
-      onValueChange={onChange}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
       disabled={disabled}
-      hitSlop={spacing.md}
-      trackColor={{ false: tones.neutral.border, true: colors.accent }}
-      thumbColor={artworkColors.highlight}
-    />
+      onPress={() => onChange(!value)}
+    >
+      <ListRow {...rowProps} trailing={<SwitchIndicator isOn={value} />} />
+    </Pressable>
   );
-  return <ListRow {...rowProps} trailing={control} />;
 }
 
 /** A card of rows with a divider between each two. */

@@ -28,18 +28,22 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** A second call during the closing animation, as by a double tap, does not close the route underneath. */
+export function useCloseSheet(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
+
 /** The layout of a transparent modal route: a bottom panel as tall as its content, which scrolls when it overflows. */
 export function Sheet({ title, subtitle, leading, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const closeSheet = useCloseSheet();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
-  // A second press during the closing animation must not close the route underneath.
-  const closeSheet = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))

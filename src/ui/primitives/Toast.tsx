@@ -1,7 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, useCallback, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  startTransition,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
@@ -30,7 +39,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>((nextToast) => {
-    setToast(nextToast);
+    // The result of the action paints first.
+    startTransition(() => setToast(nextToast));
     if (nextToast) AccessibilityInfo.announceForAccessibility(nextToast.message);
   }, []);
 

@@ -15,7 +15,7 @@ export { RadioCard, RadioCardGroup } from './RadioCard';
 export { Screen, TabScreen } from './Screen';
 export { Collapsible, Section, SectionLabel } from './Section';
 export { SelectField } from './SelectField';
-export { Sheet } from './Sheet';
+export { Sheet, useCloseSheet } from './Sheet';
 export { Divider, Row, Stack } from './Stack';
 export { EmptyState, ErrorState, LoadingState, LockedState } from './StateViews';
 export { Stepper } from './Stepper';

@@ -18,7 +18,7 @@ export const RESTRICTION_TEXTS: Record<PlanRestriction, { title: string; message
   },
   memberLimit: {
     title: "You've reached your plan's member limit",
-    message: `Free is for one person, Pro is for ${pro.maxMembers} and Care has no limit.`,
+    message: `Free covers ${formatCount(free.maxMembers, 'member')}, Pro covers ${pro.maxMembers} and Care has no limit.`,
   },
   refillAlerts: {
     title: 'Refill alerts come with Pro and Care',

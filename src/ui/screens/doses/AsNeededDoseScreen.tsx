@@ -12,7 +12,7 @@ import { addDays, DAY_MS } from '../../../domain/time';
 import { DoseRow, PetAvatar } from '../../components';
 import { useClient, useFormatter, useHistory, useHouseholdData, useNowMs, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { Banner, Button, ListGroup, Section, Sheet, Text } from '../../primitives';
+import { Banner, Button, ListGroup, Section, Sheet, Text, useCloseSheet } from '../../primitives';
 import { createGivenReport } from './doseForm';
 import { DoseFormSheet, type SheetHeader } from './DoseFormSheet';
 import { Instructions } from './DoseOverview';
@@ -21,7 +21,7 @@ import { UnavailableSheet } from './UnavailableSheet';
 import { useClearToast } from './useClearToast';
 import { useLogDose } from './useLogDose';
 
-export function AsNeededDoseScreen({ route, navigation }: ScreenProps<'AsNeededDose'>): ReactElement {
+export function AsNeededDoseScreen({ route }: ScreenProps<'AsNeededDose'>): ReactElement {
   const { clock, createId } = useClient().dependencies;
   useClearToast();
   const data = useHouseholdData();
@@ -31,6 +31,7 @@ export function AsNeededDoseScreen({ route, navigation }: ScreenProps<'AsNeededD
   const range = { startDate: addDays(today, -2), endDate: addDays(today, 2) };
   const history = useHistory(range);
   const logDose = useLogDose();
+  const closeSheet = useCloseSheet();
   // One id for the life of the sheet makes a double tap one dose.
   const [doseTimeId] = useState(createId);
   const [formReport, setFormReport] = useState<DoseReport | null>(null);
@@ -73,7 +74,7 @@ export function AsNeededDoseScreen({ route, navigation }: ScreenProps<'AsNeededD
     logDose(createAsNeededSlot(medication, doseTimeId, report.actedAt, formatter.timeZone), action, report);
   const createReport = (): DoseReport => createGivenReport(doseAmount, clock.getNowMs());
   const logNow = async (): Promise<void> => {
-    if ((await saveReport(createReport())) && navigation.isFocused()) navigation.goBack();
+    if (await saveReport(createReport())) closeSheet();
   };
 
   if (formReport) {
@@ -85,6 +86,7 @@ export function AsNeededDoseScreen({ route, navigation }: ScreenProps<'AsNeededD
         doseUnit={doseUnit}
         canSkip={false}
         onSave={saveReport}
+        onSaved={closeSheet}
       >
         {summary}
       </DoseFormSheet>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,7 +19,7 @@ import {
   useUser,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Row, Sheet, useToast } from '../../primitives';
+import { Button, Row, Sheet, useCloseSheet, useToast } from '../../primitives';
 import { describeDay } from '../../text';
 import { DoseEntryCard } from './DoseEntryCard';
 import { createGivenReport } from './doseForm';
@@ -39,7 +38,7 @@ interface FormState {
 }
 
 function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medication; pet: Pet }): ReactElement {
-  const navigation = useNavigation();
+  const closeSheet = useCloseSheet();
   const client = useClient();
   const formatter = useFormatter();
   const today = useToday();
@@ -65,9 +64,6 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
     subtitle: `${pet.name} · ${formatter.formatAmount(dose.doseAmount, dose.doseUnit)} · ${describeDay(dose.date, today, formatter)}, ${formatter.formatTime(dose.scheduledAt)}`,
     leading: <PetAvatar pet={pet} size={44} />,
   };
-  const closeSheet = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
 
   if (form) {
     const { initialReport, correctedEntry, answer } = form;
@@ -77,7 +73,8 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
       if (isSaved) showToast({ message: 'Entry updated' });
       return isSaved;
     };
-    const mayOfferRestart = getCurrentSchedule(medication).repeat === 'everyN';
+    // The details follow a correction, unless it can move the dose to another date, and a log that can restart a count.
+    const showsDetailsNext = correctedEntry ? !dose.isAsNeeded : getCurrentSchedule(medication).repeat === 'everyN';
     return (
       <DoseFormSheet
         header={header}
@@ -86,7 +83,7 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
         doseUnit={dose.doseUnit}
         canSkip={!dose.isAsNeeded && !answer}
         onSave={saveReport}
-        onSaved={(correctedEntry && !dose.isAsNeeded) || mayOfferRestart ? () => setForm(null) : closeSheet}
+        onSaved={showsDetailsNext ? () => setForm(null) : closeSheet}
       >
         {isUnlogged && <DoseStatusBanner dose={dose} />}
         {dose.entries

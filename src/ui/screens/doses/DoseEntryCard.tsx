@@ -3,11 +3,12 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDoseAddress, type DoseEntry } from '../../../domain/doses/doseEntry';
+import type { DoseEntry } from '../../../domain/doses/doseEntry';
 import { describeEntry, describeEntryAmount } from '../../../domain/doses/doseText';
 import { MemberAvatar, useIsEntryUnsynced } from '../../components';
-import { useAction, useClient, useFormatter, useHouseholdData, useUser } from '../../hooks';
-import { Badge, Button, Card, Row, Stack, Text, useConfirm, useToast } from '../../primitives';
+import { useFormatter, useHouseholdData, useUser } from '../../hooks';
+import { Badge, Button, Card, Row, Stack, Text, useConfirm } from '../../primitives';
+import { useUndoEntry } from './useUndoEntry';
 
 interface DoseEntryCardProps {
   entry: DoseEntry;
@@ -17,27 +18,24 @@ interface DoseEntryCardProps {
 
 /** Who logged a dose, when and how much. Only its author gets Edit and Undo. */
 export function DoseEntryCard({ entry, onEdit, onUndone }: DoseEntryCardProps): ReactElement {
-  const client = useClient();
   const data = useHouseholdData();
   const formatter = useFormatter();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const { runAction } = useAction();
+  const undoEntry = useUndoEntry();
   const isAuthor = entry.byUserId === useUser().id;
   const isUnsynced = useIsEntryUnsynced(entry);
 
-  const undoEntry = async (): Promise<void> => {
+  const confirmUndo = async (): Promise<void> => {
+    const subjectText = entry.note ? 'Your entry and its note' : 'Your entry';
+    const stockText = entry.stockDeducted > 0 ? ', and the stock it used comes back' : '';
     const isConfirmed = await confirm({
       title: 'Undo this entry?',
-      message: `Your entry${entry.note ? ' and its note' : ''} will be removed for everyone${entry.stockDeducted > 0 ? ', and the stock it used comes back' : ''}.`,
+      message: `${subjectText} will be removed for everyone${stockText}.`,
       confirmLabel: 'Undo entry',
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    const draft = { type: 'undoDose', logId: entry.logId, ...getDoseAddress(entry) } as const;
-    if (!isConfirmed || !(await runAction(() => client.submitChange(draft)))) return;
-    showToast({ message: 'Entry removed' });
-    onUndone();
+    if (isConfirmed && (await undoEntry(entry, entry.logId))) onUndone();
   };
 
   return (
@@ -60,7 +58,7 @@ export function DoseEntryCard({ entry, onEdit, onUndone }: DoseEntryCardProps): 
             aria-label="Undo my entry"
             icon={Undo2}
             variant="secondary"
-            onPress={undoEntry}
+            onPress={confirmUndo}
             style={styles.action}
           />
         </Row>

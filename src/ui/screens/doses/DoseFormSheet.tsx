@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -34,15 +33,13 @@ interface DoseFormSheetProps {
   canSkip: boolean;
   /** Resolves to whether the report was stored. */
   onSave: (report: DoseReport) => Promise<boolean>;
-  /** Replaces closing the sheet after a save. */
-  onSaved?: () => void;
+  onSaved: () => void;
   children?: ReactNode;
 }
 
 /** The action, real time, amount and note of a new or corrected entry. */
 export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
   const { header, initialReport, plannedAmount, doseUnit, canSkip, onSave, onSaved, children } = props;
-  const navigation = useNavigation();
   const { clock } = useClient().dependencies;
   const formatter = useFormatter();
   const { startDate, endDate } = getHistoryWindow(usePlan(), useToday());
@@ -56,7 +53,7 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
   const saveReport = handleSubmit(async (report) => {
     if (!(await onSave(report))) return;
     allowLeave();
-    (onSaved ?? navigation.goBack)();
+    onSaved();
   });
 
   return (

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 
 import type { LogDoseOptions } from '../../../data/appClient';
 import { getAsNeededSummary } from '../../../domain/doses/asNeeded';
-import { findLastGivenEntry, getDoseSlot, listDoseEntries } from '../../../domain/doses/dose';
-import { getDoseAddress, type DoseAction, type DoseSlot } from '../../../domain/doses/doseEntry';
+import { findLastGivenEntry, listDoseEntries } from '../../../domain/doses/dose';
+import type { DoseAction, DoseSlot } from '../../../domain/doses/doseEntry';
 import { isEarlyDose } from '../../../domain/doses/today';
 import { formatDuration, type Formatter } from '../../../domain/format';
 import type { HouseholdData } from '../../../domain/householdData';
@@ -11,6 +11,7 @@ import { getCurrentSchedule, type Medication } from '../../../domain/medications
 import { useClient, useFormatter, useShowFailure } from '../../hooks';
 import { useConfirm, useToast } from '../../primitives';
 import { describeLastGiven } from './lastGivenText';
+import { useUndoEntry } from './useUndoEntry';
 
 interface DoseContext {
   data: HouseholdData;
@@ -46,6 +47,7 @@ export function useLogDose(onBeforeLog?: () => void): LogDose {
   const confirm = useConfirm();
   const showToast = useToast();
   const showFailure = useShowFailure();
+  const undoEntry = useUndoEntry();
 
   return useCallback(
     async (slot, action, options) => {
@@ -61,28 +63,19 @@ export function useLogDose(onBeforeLog?: () => void): LogDose {
       if (question && !(await confirm({ ...question, confirmLabel: 'Give now' }))) return false;
 
       onBeforeLog?.();
-      const result = await client.logDose(getDoseSlot(slot), action, options);
+      const result = await client.logDose(slot, action, options);
       if (!result.isSuccess) {
         showFailure(result.reason);
         return false;
       }
 
-      const undoLog = async (): Promise<void> => {
-        const undoResult = await client.submitChange({
-          type: 'undoDose',
-          logId: result.changeId,
-          ...getDoseAddress(slot),
-        });
-        if (undoResult.isSuccess) showToast({ message: 'Entry removed' });
-        else showFailure(undoResult.reason);
-      };
       client.dependencies.system.playSuccessHaptic();
       showToast({
         message: `${medication.name} ${action === 'given' ? 'given to' : 'skipped for'} ${data.pets[medication.petId]?.name}`,
-        action: { label: 'Undo', onPress: undoLog },
+        action: { label: 'Undo', onPress: () => undoEntry(slot, result.changeId) },
       });
       return true;
     },
-    [client, formatter, confirm, showToast, showFailure, onBeforeLog],
+    [client, formatter, confirm, showToast, showFailure, undoEntry, onBeforeLog],
   );
 }

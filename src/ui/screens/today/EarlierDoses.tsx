@@ -4,9 +4,8 @@ import { useCallback, type ReactElement } from 'react';
 import { listDosesOnDate, type Dose } from '../../../domain/doses/dose';
 import { getDoseAddress, type DoseAction } from '../../../domain/doses/doseEntry';
 import { countDoses } from '../../../domain/doses/today';
-import type { HouseholdData } from '../../../domain/householdData';
 import type { LocalDate } from '../../../domain/time';
-import { useHistory, useTimeZone } from '../../hooks';
+import { useHistory, useHouseholdData, useNowMs, useTimeZone } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { RootNavigation } from '../../navigation/routes';
 import { Button, Card, EmptyState, ErrorState, LoadingState, Row, Text } from '../../primitives';
@@ -16,16 +15,15 @@ import { DayProgress } from './DayRing';
 import { DoseList } from './DoseList';
 
 interface EarlierDosesProps {
-  data: HouseholdData;
-  nowMs: number;
   date: LocalDate;
   onBackToToday: () => void;
 }
 
-export function EarlierDoses({ data, nowMs, date, onBackToToday }: EarlierDosesProps): ReactElement {
+export function EarlierDoses({ date, onBackToToday }: EarlierDosesProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const history = useHistory({ startDate: date, endDate: date });
-  const doses = listDosesOnDate(data, date, useTimeZone());
+  const nowMs = useNowMs();
+  const doses = listDosesOnDate(useHouseholdData(), date, useTimeZone());
   const logDose = useLogDose();
 
   // Given opens the details, which ask for the real time.

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTodayView } from '../../../domain/doses/today';
@@ -30,7 +30,7 @@ export function TodayDoses({ data, nowMs, isHeld, onBeforeLog }: TodayDosesProps
   useFocusEffect(useCallback(() => () => setCardMinHeight(0), []));
   const logDose = useLogDose(
     useCallback(() => {
-      setCardMinHeight(cardHeightRef.current);
+      startTransition(() => setCardMinHeight(cardHeightRef.current));
       onBeforeLog();
     }, [onBeforeLog]),
   );

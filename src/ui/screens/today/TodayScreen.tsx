@@ -1,9 +1,12 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { pick } from 'es-toolkit/object';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { listMedications, listPets } from '../../../domain/householdData';
+import type { AppState } from '../../../data/appState';
+import { listMedications, listPets, type HouseholdData } from '../../../domain/householdData';
 import { getHistoryWindow } from '../../../domain/plans';
-import { countDaysBetween, type LocalDate } from '../../../domain/time';
-import { useAppState, useFormatter, useHouseholdData, useNowMs, usePlan, useToday } from '../../hooks';
+import { countDaysBetween, getLocalDate, type LocalDate } from '../../../domain/time';
+import { useAppState, useFormatter, useHouseholdData, usePlan } from '../../hooks';
 import { LoadingState, TabScreen } from '../../primitives';
 import { describeDay } from '../../text';
 import { AsNeededSection } from './AsNeededSection';
@@ -25,23 +28,20 @@ function useEarlierDate(today: LocalDate): [LocalDate | null, (date: LocalDate) 
   return [isEarlier ? selection.date : null, selectDate];
 }
 
-export function TodayScreen(): ReactElement {
-  const data = useHouseholdData();
-  const nowMs = useNowMs();
-  const today = useToday();
+interface TodayContentProps extends Pick<AppState, 'nowMs' | 'notices' | 'isFirstSyncComplete'> {
+  data: HouseholdData;
+  isSyncBannerVisible: boolean;
+  isHeld: boolean;
+  startHold: () => void;
+}
+
+const TodayContent = memo(function TodayContent(props: TodayContentProps): ReactElement {
+  const { data, nowMs, notices, isFirstSyncComplete, isSyncBannerVisible, isHeld, startHold } = props;
   const formatter = useFormatter();
-  const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
-  const isSyncBannerVisible = useIsSyncBannerVisible();
+  const today = getLocalDate(nowMs, formatter.timeZone);
   const [earlierDate, selectDate] = useEarlierDate(today);
-  const { isHeld, startHold } = useLayoutHold();
-  // A tap paints its row first. The week's rings and the as-needed section follow in a second render.
-  const deferredData = useDeferredValue(data);
-  const deferredNowMs = useDeferredValue(nowMs);
   const bannerData = useHeldValue(data, isHeld);
-  const bannerNotices = useHeldValue(
-    useAppState((state) => state.notices),
-    isHeld,
-  );
+  const bannerNotices = useHeldValue(notices, isHeld);
 
   const date = earlierDate ?? today;
   const ageDays = countDaysBetween(date, today);
@@ -55,21 +55,34 @@ export function TodayScreen(): ReactElement {
       footer={isSyncBannerVisible && <SyncBanner />}
       gap="lg"
     >
-      {hasSchedule && <WeekStrip data={deferredData} nowMs={deferredNowMs} selectedDate={date} onSelect={selectDate} />}
+      {hasSchedule && <WeekStrip data={data} nowMs={nowMs} selectedDate={date} onSelect={selectDate} />}
       <BannerStack data={bannerData} notices={bannerNotices} />
       {!isFirstSyncComplete && (
         <LoadingState message="Getting your household's doses. They appear once this phone knows what has been given." />
       )}
       {isFirstSyncComplete && !hasSchedule && <SetupState pets={listPets(data)} />}
       {hasSchedule && earlierDate !== null && (
-        <EarlierDoses data={data} nowMs={nowMs} date={earlierDate} onBackToToday={() => selectDate(today)} />
+        <EarlierDoses date={earlierDate} onBackToToday={() => selectDate(today)} />
       )}
       {hasSchedule && earlierDate === null && (
         <>
           <TodayDoses key={today} data={data} nowMs={nowMs} isHeld={isHeld} onBeforeLog={startHold} />
-          <AsNeededSection data={deferredData} nowMs={deferredNowMs} />
+          <AsNeededSection data={data} nowMs={nowMs} />
         </>
       )}
     </TabScreen>
   );
+});
+
+/** Each row reads its own entries, so a tap paints that row first. The rest follows in one deferred render. */
+export function TodayScreen(): ReactElement {
+  const { isHeld, startHold } = useLayoutHold();
+  const isSyncBannerVisible = useIsSyncBannerVisible();
+  const data = useHouseholdData();
+  const state = useAppState(useShallow((appState) => pick(appState, ['nowMs', 'notices', 'isFirstSyncComplete'])));
+  const contentProps = useMemo(
+    () => ({ ...state, data, isSyncBannerVisible, isHeld, startHold }),
+    [state, data, isSyncBannerVisible, isHeld, startHold],
+  );
+  return <TodayContent {...useDeferredValue(contentProps)} />;
 }

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { listDosesOnDate } from '../../../domain/doses/dose';
@@ -80,7 +80,9 @@ export const WeekStrip = memo(function WeekStrip({
   const pageStartDate = addDays(today, 1 - (pageIndex + 1) * RECENT_DAY_COUNT);
   const startDate = pageStartDate < historyWindow.startDate ? historyWindow.startDate : pageStartDate;
   const range = { startDate, endDate: addDays(startDate, RECENT_DAY_COUNT - 1) };
-  const isLoaded = useHistory(range).status === 'ready';
+  // Deferred like `data`, so that the rings never count a month that `data` does not hold yet.
+  const isRangeReady = useHistory(range).status === 'ready';
+  const isLoaded = useDeferredValue(isRangeReady) && isRangeReady;
 
   return (
     <View role="radiogroup" aria-label="Day" style={styles.strip}>
