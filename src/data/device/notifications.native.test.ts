@@ -58,7 +58,7 @@ const pushMessage: SilentPush = {
   action: 'given',
 };
 
-/** iOS reports `date` in seconds and reads the trigger back as an interval. */
+/** iOS reports `date` in seconds and reads the trigger back as an interval. The library's types omit these triggers. */
 function buildResponsePayload(actionIdentifier: string, content: object = { data: createContentData(request) }) {
   return {
     actionIdentifier,
@@ -79,7 +79,7 @@ function buildResponsePayload(actionIdentifier: string, content: object = { data
           : { type: 'date', value: FIRE_AT_MS, repeats: false, channelId: 'dose_reminders_v1' },
       },
     },
-  } as Notifications.NotificationResponse;
+  } as unknown as Notifications.NotificationResponse;
 }
 
 function buildPushTaskPayload(body: string) {
