@@ -33,7 +33,7 @@ export function describeTiming(dosing: Dosing, formatter: Formatter): string {
 }
 
 /** `1 tablet daily at 08:00 for 5 days` */
-function describePhase(phase: TaperPhase, doseUnit: string, formatter: Formatter): string {
+export function describePhase(phase: TaperPhase, doseUnit: string, formatter: Formatter): string {
   const amountText = formatter.formatAmount(phase.doseAmount, doseUnit);
   return `${amountText} ${describeTiming(phase, formatter)} for ${formatCount(phase.lengthDays, 'day')}`;
 }
