@@ -45,7 +45,7 @@ const APPEARANCE_OPTIONS: ChoiceOption<Preferences['appearance']>[] = [
 
 function describeReminders({ notificationPermission, preferences: { leadTimeMinutes } }: AppState): string {
   if (notificationPermission !== 'granted') return 'Off';
-  return leadTimeMinutes === 0 ? 'At dose time' : `${leadTimeMinutes} min before`;
+  return leadTimeMinutes === 0 ? 'On time' : `${leadTimeMinutes} min before`;
 }
 
 export function SettingsScreen(): ReactElement {
