@@ -2,7 +2,7 @@ import { range as createRange } from 'es-toolkit/math';
 
 import type { Formatter } from '../format';
 import { formatSeconds, LEVEL_LABELS } from '../metrics/metricText';
-import { hasDailyTotals, hasLevels, type MetricSeries } from '../metrics/series';
+import { hasLevels, type MetricSeries } from '../metrics/series';
 import { type DateRange, getInstantMs, listDates } from '../time';
 
 export interface Tick {
@@ -22,8 +22,8 @@ const DURATION_STEPS_SEC = [5, 10, 15, 30, 60, 120, 300, 600, 900];
 const DAY_STEPS = [1, 2, 3, 7, 14, 21, 28];
 const MAX_DAYS_WITH_DAY_TICKS = 120;
 const HOUR_STEPS = [3, 6, 12];
-/** The value axis of a line spans at least this part of the highest value, so that scale noise looks flat. */
-const MIN_LINE_SPAN_RATIO = 0.1;
+/** The weight axis spans at least this part of the highest value, so that scale noise looks flat. */
+const MIN_WEIGHT_SPAN_RATIO = 0.1;
 
 /** Returns the smallest of 1, 2 or 5 times a power of ten that is at least `minStep`. */
 function getRoundStep(minStep: number): number {
@@ -44,7 +44,7 @@ function createValueAxis(low: number, high: number, step: number, formatLabel: (
   };
 }
 
-/** Bars and event marks start at 0. A line is fitted to its values. */
+/** The axis starts at 0, except for weight, where a small change matters. */
 export function getValueAxis({ type, points }: MetricSeries, formatter: Formatter): ValueAxis {
   if (hasLevels(type)) {
     const ticks = LEVEL_LABELS.map((label, position) => ({ position, label }));
@@ -57,13 +57,16 @@ export function getValueAxis({ type, points }: MetricSeries, formatter: Formatte
   if (type === 'seizure') {
     return createValueAxis(0, high, DURATION_STEPS_SEC.find((step) => step >= minStep) ?? minStep, formatSeconds);
   }
-  if (hasDailyTotals(type)) {
+  if (type !== 'weight') {
     return createValueAxis(0, high, getRoundStep(Math.max(1, minStep)), formatter.formatNumber);
   }
   const low = points.reduce((lowest, { value }) => Math.min(lowest, value), high);
-  const padding = Math.max(0, high * MIN_LINE_SPAN_RATIO - (high - low)) / 2;
+  const padding = Math.max(0, high * MIN_WEIGHT_SPAN_RATIO - (high - low)) / 2;
   const step = getRoundStep((high - low + 2 * padding) / MAX_VALUE_INTERVAL_COUNT);
-  return createValueAxis(low - padding, high + padding, step, formatter.formatNumber);
+  const decimalPlaces = Math.max(0, -Math.floor(Math.log10(step)));
+  return createValueAxis(low - padding, high + padding, step, (value) =>
+    value.toFixed(decimalPlaces).replace('.', formatter.locale.decimalSeparator),
+  );
 }
 
 /** Labels hours for one day, then days counted back from the last one, then months. */

@@ -36,33 +36,41 @@ export interface ChartMarks {
 export const BAND_CAPTION = 'The line is the average. The band runs from lowest to highest.';
 
 const NO_MARKS: ChartMarks = { linePath: '', areaPath: '', bandPath: '', stemPath: '', solidPath: '' };
-const BUCKET_WIDTH = 10;
+const BUCKET_COUNT = 13;
+const MIN_BUCKET_WIDTH = 8;
+const SMALL_DOT_RADIUS = 2;
+const LARGE_DOT_RADIUS = 3.5;
+const MIN_HEIGHT_FOR_LARGE_DOTS = 50;
 const MIN_WIDTH_PER_LINE_POINT = 4;
 const MIN_WIDTH_PER_LARGE_DOT = 7;
 const MAX_BAR_WIDTH = 28;
 /** Keeps a recorded 0 distinct from a day without an entry. */
 const MIN_BAR_HEIGHT = 1.5;
 
-function buildBandMarks(positions: Position[]): ChartMarks {
-  const buckets = Object.values(groupBy(positions, ({ x }) => Math.floor(x / BUCKET_WIDTH))).map((bucket) => ({
-    x: meanBy(bucket, ({ x }) => x),
-    y: meanBy(bucket, ({ y }) => y),
-    topY: bucket.reduce((top, { y }) => Math.min(top, y), Infinity),
-    bottomY: bucket.reduce((bottom, { y }) => Math.max(bottom, y), -Infinity),
-  }));
-  // The outline has a width even when every entry falls into one bucket.
-  const getOutlineX = (x: number, index: number): number[] => (index === 0 ? [x - 2, x] : [x]);
-  const topEdge = buckets.flatMap(({ x, topY }, index) =>
-    getOutlineX(x, index).map((edgeX) => ({ x: edgeX, y: topY })),
+/** `positions` lie between `startX` and `endX`, in time order. */
+function buildBandMarks(positions: Position[], startX: number, endX: number): ChartMarks {
+  const bucketWidth = Math.max(MIN_BUCKET_WIDTH, (endX + 1 - startX) / BUCKET_COUNT);
+  const buckets = Object.values(groupBy(positions, ({ x }) => Math.floor((x - startX) / bucketWidth))).map(
+    (bucket) => ({
+      x: meanBy(bucket, ({ x }) => x),
+      y: meanBy(bucket, ({ y }) => y),
+      topY: bucket.reduce((top, { y }) => Math.min(top, y), Infinity),
+      bottomY: bucket.reduce((bottom, { y }) => Math.max(bottom, y), -Infinity),
+    }),
   );
-  const bottomEdge = buckets.flatMap(({ x, bottomY }, index) =>
-    getOutlineX(x, index).map((edgeX) => ({ x: edgeX, y: bottomY })),
-  );
+  // The outer buckets extend just past the first and last entry, so even a single bucket has a width.
+  const edges = [
+    ...buckets.slice(0, 1).map((bucket) => ({ ...bucket, x: startX - 1 })),
+    ...buckets,
+    ...buckets.slice(-1).map((bucket) => ({ ...bucket, x: endX + 1 })),
+  ];
+  const topEdge = edges.map(({ x, topY }) => ({ x, y: topY }));
+  const bottomEdge = edges.map(({ x, bottomY }) => ({ x, y: bottomY }));
   return {
     ...NO_MARKS,
     linePath: buildLinePath(buckets),
     bandPath: buildPolygonPath([...topEdge, ...bottomEdge.reverse()]),
-    solidPath: buckets.length === 1 ? buildDotsPath(buckets, 3) : '',
+    solidPath: buildDotsPath(buckets, SMALL_DOT_RADIUS),
   };
 }
 
@@ -70,7 +78,8 @@ function buildLineMarks(positions: Position[], plot: PlotArea, dotRadius: number
   const [first] = positions;
   const last = positions.at(-1);
   if (!first || !last) return NO_MARKS;
-  if (positions.length * MIN_WIDTH_PER_LINE_POINT > plot.right - plot.left) return buildBandMarks(positions);
+  if (positions.length * MIN_WIDTH_PER_LINE_POINT > plot.right - plot.left)
+    return buildBandMarks(positions, first.x, last.x);
   return {
     ...NO_MARKS,
     linePath: buildLinePath(positions),
@@ -90,7 +99,10 @@ function buildBarMarks({ range }: MetricSeries, positions: Position[], plot: Plo
 
 /** Draws readings as a line, daily totals as bars, seizures as event marks and levels as rows of dots. */
 export function buildMarks(series: MetricSeries, positions: Position[], plot: PlotArea): ChartMarks {
-  const dotRadius = positions.length * MIN_WIDTH_PER_LARGE_DOT > plot.right - plot.left ? 2 : 3.5;
+  const hasRoom =
+    positions.length * MIN_WIDTH_PER_LARGE_DOT <= plot.right - plot.left &&
+    plot.bottom - plot.top >= MIN_HEIGHT_FOR_LARGE_DOTS;
+  const dotRadius = hasRoom ? LARGE_DOT_RADIUS : SMALL_DOT_RADIUS;
   switch (series.type) {
     case 'weight':
     case 'glucose':

@@ -2,14 +2,10 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 
 /** Only `markup` creates one, so any string that reaches a document has been escaped. */
 class Markup {
-  readonly #source: string;
-
-  constructor(source: string) {
-    this.#source = source;
-  }
+  constructor(private readonly source: string) {}
 
   toString(): string {
-    return this.#source;
+    return this.source;
   }
 }
 export type { Markup };

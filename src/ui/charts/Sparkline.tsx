@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { layoutSparkline } from '../../domain/charts/layoutChart';
 import type { MetricSeries } from '../../domain/metrics/series';
@@ -24,6 +24,7 @@ export function Sparkline({ series }: { series: MetricSeries }): ReactElement {
     <View aria-hidden onLayout={onLayout} style={styles.container}>
       {marks && (
         <Svg width={width} height={HEIGHT}>
+          <Line x1={0} x2={width} y1={HEIGHT} y2={HEIGHT} stroke={colors.outline} strokeWidth={2} />
           <Marks marks={marks} color={colors.accent} lineWidth={2} />
         </Svg>
       )}

@@ -103,7 +103,7 @@ function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicat
   );
 
   return (
-    <Screen title={`${pet.name}'s history`} scroll={false}>
+    <Screen title={`History · ${pet.name}`} scroll={false}>
       <RecordList
         data={listedDays}
         renderItem={renderDay}

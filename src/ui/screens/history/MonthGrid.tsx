@@ -50,7 +50,15 @@ function DayCell({ date, status, isSelected, onPress }: DayCellProps): ReactElem
   const mark = status && DAY_MARKS[status];
   const markStyle = mark && { backgroundColor: tones[mark.tone].tint, borderColor: tones[mark.tone].border };
   const tile = (
-    <View style={[styles.tile, status === 'hidden' && styles.hidden, markStyle, isSelected && styles.selected]}>
+    <View
+      style={[
+        styles.tile,
+        status === 'hidden' && styles.hidden,
+        status === 'future' && styles.future,
+        markStyle,
+        isSelected && styles.selected,
+      ]}
+    >
       <Text variant="secondaryStrong" color={mark ? 'text' : 'textSubtle'} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
         {Number(date.slice(8))}
       </Text>
@@ -145,6 +153,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: sizes.outline,
     borderColor: colors.outline,
   },
+  future: { borderColor: colors.background },
   hidden: { borderStyle: 'dashed' },
   selected: { borderColor: colors.text, borderWidth: 2 * sizes.outline },
   iconSlot: { height: iconSizes.xs },

@@ -29,7 +29,7 @@ export function PetGuard({ petId, title, isSheet, children }: PetGuardProps): Re
         icon={PawPrint}
         tone="neutral"
         title="This pet was deleted"
-        message="Its medications and records were deleted with it."
+        message="Its medications and records are gone too."
         action={{ label: 'Back to pets', onPress: () => navigation.popTo('Tabs', { screen: 'Pets' }) }}
       />
     </Layout>

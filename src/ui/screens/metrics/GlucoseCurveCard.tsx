@@ -5,8 +5,9 @@ import { describeCurveDose, type GlucoseCurve } from '../../../domain/metrics/gl
 import type { LocalDate } from '../../../domain/time';
 import { MetricChart } from '../../charts/MetricChart';
 import { useFormatter, useHouseholdData, useToday } from '../../hooks';
-import { Card, Divider, Icon, Row, Stack, Text } from '../../primitives';
+import { Card, Divider, Row, Stack, Text } from '../../primitives';
 import { describeDay } from '../../text';
+import { iconSizes, useTheme } from '../../theme';
 import { PeriodPager } from '../history/PeriodPager';
 
 interface GlucoseCurveCardProps {
@@ -18,6 +19,7 @@ interface GlucoseCurveCardProps {
 
 export function GlucoseCurveCard({ curve, dates, onChangeDate }: GlucoseCurveCardProps): ReactElement {
   const { series, givenEntries } = curve;
+  const { colors } = useTheme();
   const data = useHouseholdData();
   const formatter = useFormatter();
   const today = useToday();
@@ -41,7 +43,7 @@ export function GlucoseCurveCard({ curve, dates, onChangeDate }: GlucoseCurveCar
         </Text>
         {givenEntries.map((entry) => (
           <Row key={entry.logId} gap="sm">
-            <Icon icon={Triangle} size="xs" color="warning" />
+            <Triangle aria-hidden size={iconSizes.xs} color={colors.warning} fill={colors.warning} />
             <Text tabular>{describeCurveDose(data, entry, formatter)}</Text>
           </Row>
         ))}

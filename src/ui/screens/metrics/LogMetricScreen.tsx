@@ -9,7 +9,7 @@ import { METRIC_LABELS } from '../../../domain/metrics/metricText';
 import type { Pet } from '../../../domain/pet';
 import { getExceededLimit } from '../../../domain/plans';
 import { PetAvatar } from '../../components';
-import { useAppState, useHouseholdSelector, usePlan } from '../../hooks';
+import { useHouseholdSelector, usePlan } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Button, ChipGroup, FormTextField, LockedState, Sheet } from '../../primitives';
 import { RESTRICTION_TEXTS } from '../../text';
@@ -19,6 +19,7 @@ import { RecordedAtInput, ValueInput } from './MetricInputs';
 import { SeizureTimerCard } from './SeizureTimerCard';
 import { useMetricForm } from './useMetricForm';
 import { usePetMetrics } from './usePetMetrics';
+import { useSeizureTimer } from './useSeizureTimer';
 
 interface LogMetricSheetProps {
   pet: Pet;
@@ -30,7 +31,7 @@ function LogMetricSheet({ pet, initialType, metricId }: LogMetricSheetProps): Re
   const navigation = useNavigation<RootNavigation>();
   const plan = usePlan();
   const exceededLimit = useHouseholdSelector((data, { nowMs }) => getExceededLimit(plan, getPlanUsage(data, nowMs)));
-  const hasTimer = useAppState(({ householdPreferences }) => pet.id in householdPreferences.seizureTimerStartByPetId);
+  const hasTimer = useSeizureTimer(pet.id).startMs !== null;
   const petMetrics = usePetMetrics(pet.id);
   // The entry is read once, so that the sheet keeps its content while it closes after a delete.
   const [storedMetric] = useState(() => petMetrics.find(({ id }) => id === metricId));

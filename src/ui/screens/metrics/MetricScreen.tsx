@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ import { useHistory, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Banner, Button, Card, EmptyState, Screen, SectionLabel, SegmentedControl, Stack } from '../../primitives';
-import { RESTRICTION_TEXTS } from '../../text';
+import { RESTRICTION_TEXTS, TIER_NAMES } from '../../text';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { HistoryPlaceholder } from '../history/HistoryPlaceholder';
 import { PetGuard } from '../history/PetGuard';
@@ -24,6 +25,7 @@ import { GlucoseCurveCard } from './GlucoseCurveCard';
 import { MetricEntryRow } from './MetricEntryRow';
 import { StatisticCards } from './StatisticCards';
 import { useMetricView } from './useMetricView';
+import { useSeizureTimer } from './useSeizureTimer';
 
 const RANGE_LABELS: Record<number, string> = { 1: 'Day', 7: 'Week', 30: 'Month', 365: 'Year' };
 
@@ -35,14 +37,15 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
   const view = useMetricView(pet, type);
   const { series, curve, recordedDates, dayCount } = view;
 
-  const title = `${pet.name}'s ${getMetricTitle(type).toLowerCase()}`;
+  const title = `${getMetricTitle(type)} · ${pet.name}`;
+  const isTiming = useSeizureTimer(pet.id).startMs !== null && type === 'seizure';
   const restriction = getMetricRestriction(plan, type);
   const footer = restriction ? (
     <Button label="See plans" onPress={() => navigation.navigate('Plans', { restriction })} />
   ) : (
     <Button
-      label={`Log ${METRIC_LABELS[type].toLowerCase()}`}
-      icon={Plus}
+      label={isTiming ? 'Open running timer' : `Log ${METRIC_LABELS[type].toLowerCase()}`}
+      icon={isTiming ? Timer : Plus}
       onPress={() => navigation.navigate('LogMetric', { petId: pet.id, type })}
     />
   );
@@ -71,8 +74,9 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
       {restriction && (
         <Banner
           icon={Lock}
-          title={RESTRICTION_TEXTS[restriction].title}
-          message="You can still read these entries, but not add new ones."
+          tone="neutral"
+          title={`New entries are paused on ${TIER_NAMES[plan.tier]}`}
+          message={`${RESTRICTION_TEXTS[restriction].title}.`}
         />
       )}
       <SegmentedControl aria-label="Range" options={rangeOptions} value={dayCount} onChange={view.selectDayCount} />

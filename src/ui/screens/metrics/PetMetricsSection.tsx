@@ -6,13 +6,14 @@ import type { ReactElement } from 'react';
 
 import { findLiveDocument } from '../../../domain/householdData';
 import { listEnabledMetricTypes } from '../../../domain/metrics/metric';
-import { useAppState, useFormatter, useHistory, useHouseholdSelector, usePlan } from '../../hooks';
+import { useFormatter, useHistory, useHouseholdSelector, usePlan } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { Banner, Button, Section } from '../../primitives';
 import { useHistoryWindow } from '../history/useHistoryWindow';
 import { MetricTile } from './MetricTile';
 import { TileGrid } from './TileGrid';
 import { usePetMetrics } from './usePetMetrics';
+import { useSeizureTimer } from './useSeizureTimer';
 
 const EMPTY_TEXTS = { loading: 'Loading…', error: 'Not loaded', ready: 'No entries yet' };
 
@@ -22,7 +23,7 @@ export function PetMetricsSection({ petId }: { petId: string }): ReactElement | 
   const formatter = useFormatter();
   const plan = usePlan();
   const pet = useHouseholdSelector(({ pets }) => findLiveDocument(pets, petId));
-  const timerStartMs = useAppState(({ householdPreferences }) => householdPreferences.seizureTimerStartByPetId[petId]);
+  const timerStartMs = useSeizureTimer(petId).startMs;
   const history = useHistory(useHistoryWindow());
   const petMetrics = usePetMetrics(petId);
   if (!pet) return null;
@@ -35,7 +36,7 @@ export function PetMetricsSection({ petId }: { petId: string }): ReactElement | 
 
   return (
     <Section title="Health" action={{ label: 'Templates', onPress: () => navigation.navigate('Templates', { petId }) }}>
-      {timerStartMs !== undefined && plan.hasConditionTemplates && (
+      {timerStartMs !== null && plan.hasConditionTemplates && (
         <Banner
           tone="warning"
           icon={Timer}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatSeconds } from '../../../domain/metrics/metricText';
 import { useClient, useFormatter } from '../../hooks';
-import { Button, Card, Row, Stack, Text } from '../../primitives';
+import { Button, Card, Row, Stack, Text, useConfirm } from '../../primitives';
 import type { SeizureTimer } from './useSeizureTimer';
 
 const TICK_INTERVAL_MS = 250;
@@ -28,17 +28,30 @@ function ElapsedTime({ startMs }: { startMs: number }): ReactElement {
 
 export function SeizureTimerCard({ timer, onStop }: { timer: SeizureTimer; onStop: () => void }): ReactElement {
   const formatter = useFormatter();
+  const confirm = useConfirm();
+
+  const discardTimer = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: 'Discard the timer?',
+      message: 'The time measured so far will be lost.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep timing',
+      destructive: true,
+    });
+    if (isConfirmed) timer.clear();
+  };
+
   if (timer.startMs === null) return <Button label="Start timer" icon={Timer} variant="tinted" onPress={timer.start} />;
   return (
     <Card tone="warning">
       <Stack gap="xs">
         <ElapsedTime startMs={timer.startMs} />
         <Text variant="secondary" align="center">
-          Started at {formatter.formatTime(timer.startMs)}. It keeps running if you leave the app.
+          {`Started at ${formatter.formatTime(timer.startMs)}.\nIt keeps running if you leave the app.`}
         </Text>
       </Stack>
       <Row gap="sm" wrap>
-        <Button label="Cancel timer" variant="secondary" onPress={timer.clear} style={styles.button} />
+        <Button label="Cancel timer" variant="secondary" onPress={discardTimer} style={styles.button} />
         <Button label="Stop timer" icon={Square} onPress={onStop} style={styles.button} />
       </Row>
     </Card>

@@ -14,6 +14,9 @@ import { RESTRICTION_TEXTS } from '../../text';
 import { PetGuard } from '../history/PetGuard';
 import { CONDITION_ICONS, METRIC_ICONS } from './metricIcons';
 
+/** "Hyperthyroidism" is one word, and must fit the narrowest phone. */
+const MAX_TITLE_SCALE = 1.7;
+
 function TemplateCard({ pet, condition }: { pet: Pet; condition: Condition }): ReactElement {
   const client = useClient();
   const showToast = useToast();
@@ -35,7 +38,7 @@ function TemplateCard({ pet, condition }: { pet: Pet; condition: Condition }): R
     <Card tone={isActive ? 'accent' : undefined}>
       <Row wrap>
         <IconBadge icon={CONDITION_ICONS[condition]} tone={hasConditionTemplates ? 'accent' : 'neutral'} />
-        <Text variant="subheading" role="heading" style={styles.title}>
+        <Text variant="subheading" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
           {label}
         </Text>
         {isActive && <Badge label="Applied" icon={Check} />}

@@ -68,7 +68,7 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
   );
 
   return (
-    <Screen title={`${pet.name}'s vet report`} footer={footer}>
+    <Screen title={`${TITLE} · ${pet.name}`} footer={footer}>
       {isOffline && isReady && (
         <Banner
           tone="neutral"
@@ -78,16 +78,20 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
         />
       )}
       <ReportRangeFields range={range} onChange={setChosenRange} />
-      <TextField
-        label="Question for your vet (optional)"
-        hint="It goes at the top of page one."
-        error={isQuestionTooLong ? `Use at most ${LIMITS.noteLength} characters.` : undefined}
-        value={question}
-        onChangeText={setQuestion}
-        multiline
-      />
       {!content && <HistoryPlaceholder history={history} />}
-      {content && !isEmpty && <ReportSummary content={content} />}
+      {content && !isEmpty && (
+        <>
+          <TextField
+            label="Question for your vet (optional)"
+            hint="It goes at the top of page one."
+            error={isQuestionTooLong ? `Use at most ${LIMITS.noteLength} characters.` : undefined}
+            value={question}
+            onChangeText={setQuestion}
+            multiline
+          />
+          <ReportSummary content={content} />
+        </>
+      )}
       {isEmpty && (
         <EmptyState
           illustration={<Illustration scene="records" width={140} />}
