@@ -55,7 +55,7 @@ export interface AppState {
   isFirstSyncComplete: boolean;
   /** False while older history is still downloading after the first sync. */
   isHistoryComplete: boolean;
-  /** The months of dose entries and metrics that `data` holds. */
+  /** The months that `data` holds in full. It also holds each active medication's last Given. */
   loadedMonths: Month[];
   pendingChanges: PendingChange[];
   isOffline: boolean;

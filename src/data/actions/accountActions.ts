@@ -34,6 +34,8 @@ export function createAccountActions(context: ActionContext): AccountActions {
 
   async function startSession({ customToken, user, documents }: SignInResponse): Promise<ActionResult> {
     await start();
+    // A sign-out that is still finishing would end this sign-in.
+    await sessions.waitUntilIdle();
     const isSignedIn = await isFulfilled(withTimeout(() => backend.signIn(customToken), REQUEST_TIMEOUT_MS));
     return isSignedIn ? getStorageResult(sessions.signIn(user, documents)) : createFailure('unreachable');
   }

@@ -35,8 +35,8 @@ async function withMonths(
   months: Month[],
   action: () => Promise<SubmitResult>,
 ): Promise<SubmitResult> {
-  const isLoaded = months.every((month) => serverCopy.loadedMonths.includes(month));
-  return isLoaded || (await isFulfilled(serverCopy.loadMonths(months))) ? action() : createFailure('storageFailed');
+  const isLoaded = serverCopy.isLoaded(months);
+  return isLoaded || (await isFulfilled(serverCopy.loadHistory(months))) ? action() : createFailure('storageFailed');
 }
 
 async function enqueueChanges(session: HouseholdSession, changes: Change[]): Promise<SubmitResult> {

@@ -16,7 +16,7 @@ export function createLocalActions(context: ActionContext, device: StoredRecord<
     loadHistory({ startDate, endDate }) {
       // Metrics are stored by UTC month, which can differ from the local one by a day.
       const months = listMonths({ startDate: addDays(startDate, -1), endDate: addDays(endDate, 1) });
-      return withSession(context, ({ serverCopy }) => getStorageResult(serverCopy.loadMonths(months)));
+      return withSession(context, ({ serverCopy }) => getStorageResult(serverCopy.loadHistory(months)));
     },
     dismissNotice: (noticeId) => withSession(context, ({ queue }) => getStorageResult(queue.dismissNotice(noticeId))),
     async updatePreferences(patch) {

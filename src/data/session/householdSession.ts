@@ -30,7 +30,7 @@ export class HouseholdSession {
   private readonly selectView: GetView;
   private isOpen = false;
   private launchMonths: { cacheKey: string; months: Month[] } | null = null;
-  private isLoadingMonths = false;
+  private isLoadingHistory = false;
 
   constructor(
     { backend, clock, storage }: AppDependencies,
@@ -63,7 +63,8 @@ export class HouseholdSession {
   /** Reads what Today needs, without changing the store. */
   async load(receivedDocuments: DocumentSet): Promise<void> {
     await Promise.all([this.queue.open(), this.serverCopy.open(), this.preferences.load(householdPreferencesSchema)]);
-    await this.serverCopy.loadMonths(this.listRequiredMonths());
+    await this.serverCopy.loadHistory(this.listRequiredMonths());
+    await this.serverCopy.loadHistory(this.serverCopy.listLastGivenPartitions());
     // The first sync fetches these documents again if they cannot be stored now.
     await isFulfilled(this.serverCopy.receive(receivedDocuments));
   }
@@ -104,7 +105,7 @@ export class HouseholdSession {
     if (!this.isOpen) return;
     this.publish();
     this.downloader.refresh();
-    void this.loadRequiredMonths();
+    void this.loadRequiredHistory();
   }
 
   private getToday(): LocalDate {
@@ -122,18 +123,17 @@ export class HouseholdSession {
       this.launchMonths = { cacheKey, months: this.serverCopy.listLaunchMonths() };
     }
     const pendingMonths = this.queue.changes.flatMap(({ months }) => months);
-    return union(this.launchMonths.months, [...this.serverCopy.listLastGivenMonths(), ...pendingMonths]);
+    return union(this.launchMonths.months, pendingMonths);
   }
 
   /** After a read error, the next `refresh` tries again, which is within a minute. */
-  private async loadRequiredMonths(): Promise<void> {
-    const isLoaded = (month: Month): boolean => this.serverCopy.loadedMonths.includes(month);
-    if (this.isLoadingMonths) return;
-    const months = this.listRequiredMonths();
-    if (months.every(isLoaded)) return;
-    this.isLoadingMonths = true;
-    const isSuccess = await isFulfilled(this.serverCopy.loadMonths(months));
-    this.isLoadingMonths = false;
+  private async loadRequiredHistory(): Promise<void> {
+    if (this.isLoadingHistory) return;
+    const partitions = [...this.listRequiredMonths(), ...this.serverCopy.listLastGivenPartitions()];
+    if (this.serverCopy.isLoaded(partitions)) return;
+    this.isLoadingHistory = true;
+    const isSuccess = await isFulfilled(this.serverCopy.loadHistory(partitions));
+    this.isLoadingHistory = false;
     if (isSuccess) this.refresh();
   }
 

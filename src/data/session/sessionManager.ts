@@ -15,7 +15,7 @@ import { ChangeQueue } from '../sync/changeQueue';
 import { type DocumentSource, Subscription } from '../sync/subscription';
 import { HouseholdSession } from './householdSession';
 
-const DEVICE_REMOVAL_TIMEOUT_MS = 2000;
+const SIGN_OUT_STEP_TIMEOUT_MS = 2000;
 
 export interface SessionManagerOptions {
   dependencies: AppDependencies;
@@ -63,6 +63,11 @@ export class SessionManager {
     this.onAuthRestored?.();
   }
 
+  /** Resolves when no sign-out or switch is in progress. */
+  waitUntilIdle(): Promise<void> {
+    return this.mutex.waitForUnlock();
+  }
+
   signIn(user: User, documents: DocumentSet): Promise<void> {
     this.authUserId = user.id;
     return this.mutex.runExclusive(async () => {
@@ -91,8 +96,8 @@ export class SessionManager {
       await isFulfilled(eraseHouseholds(storage, null));
 
       const deleteDevice = async (): Promise<void> => user && backend.deleteDevice(user.id, getDeviceId());
-      await isFulfilled(withTimeout(deleteDevice, DEVICE_REMOVAL_TIMEOUT_MS));
-      await isFulfilled(withTimeout(() => backend.signOut(), DEVICE_REMOVAL_TIMEOUT_MS));
+      await isFulfilled(withTimeout(deleteDevice, SIGN_OUT_STEP_TIMEOUT_MS));
+      await isFulfilled(withTimeout(() => backend.signOut(), SIGN_OUT_STEP_TIMEOUT_MS));
     });
   }
 

@@ -111,7 +111,7 @@ export class Downloader {
     }
     await this.fetchChanges();
     const launchMonths = serverCopy.listLaunchMonths();
-    await serverCopy.loadMonths(launchMonths);
+    await serverCopy.loadHistory(launchMonths);
     await this.downloadMonths(intersection(launchMonths, serverCopy.syncState.missingMonths));
     await serverCopy.updateSyncState((state) => ({ ...state, isFirstSyncComplete: true }));
   }

@@ -18,6 +18,7 @@ import { DocumentStore } from '../storage/documentStore';
 import { SYNC_STATE_KEY } from '../storage/keys';
 import { StoredRecord } from '../storage/records';
 import { getDocumentMonth, type Shard } from '../storage/shards';
+import { getPetPartition, isInPartitions, isWholeMonth, type Partition } from './partitions';
 import { INITIAL_SYNC_STATE, invalidateShard, moveRetentionWindow, type SyncState, syncStateSchema } from './syncState';
 
 export interface ServerCopyOptions {
@@ -40,8 +41,9 @@ function findDocument(data: HouseholdData, document: AnyDocument, name: Collecti
 export class ServerCopy {
   data: HouseholdData;
   loadedMonths: Month[] = [];
-  /** Includes the months that are being read, so that a document that arrives meanwhile reaches `data`. */
-  private readonly requestedMonths = new Set<Month>();
+  private loadedPartitions: Partition[] = [];
+  /** Includes the partitions that are being read, so that a document that arrives meanwhile reaches `data`. */
+  private readonly requestedPartitions = new Set<Partition>();
   private readonly documentStore: DocumentStore;
   private readonly syncRecord: StoredRecord<SyncState>;
 
@@ -73,20 +75,29 @@ export class ServerCopy {
     return listLaunchMonths(this.data, this.options.getToday(), this.options.getTimeZone());
   }
 
-  listLastGivenMonths(): Month[] {
+  /** Returns the partition that holds the last Given of each active medication. */
+  listLastGivenPartitions(): Partition[] {
     const today = this.options.getToday();
-    return listMedications(this.data)
-      .filter((medication) => getMedicationStatus(medication, today) === 'active')
-      .flatMap(({ id, petId }) => this.documentStore.findLastGivenMonth(petId, id) ?? []);
+    return listMedications(this.data).flatMap((medication) => {
+      const month = this.documentStore.findLastGivenMonth(medication.petId, medication.id);
+      const isNeeded =
+        month && !this.loadedMonths.includes(month) && getMedicationStatus(medication, today) === 'active';
+      return isNeeded ? [getPetPartition(medication.petId, month)] : [];
+    });
   }
 
-  async loadMonths(months: Month[]): Promise<void> {
-    const newMonths = difference(months, this.loadedMonths);
-    if (newMonths.length === 0) return;
-    for (const month of newMonths) this.requestedMonths.add(month);
-    const documents = await this.documentStore.read(({ month }) => month !== null && newMonths.includes(month));
+  isLoaded(partitions: Partition[]): boolean {
+    return partitions.every((partition) => this.loadedPartitions.includes(partition));
+  }
+
+  async loadHistory(partitions: Partition[]): Promise<void> {
+    const newPartitions = new Set(difference(partitions, this.loadedPartitions));
+    if (newPartitions.size === 0) return;
+    for (const partition of newPartitions) this.requestedPartitions.add(partition);
+    const documents = await this.documentStore.read(({ petId, month }) => isInPartitions(newPartitions, petId, month));
     this.data = mergeDocuments(this.data, documents);
-    this.loadedMonths = union(this.loadedMonths, newMonths).sort();
+    this.loadedPartitions = union(this.loadedPartitions, [...newPartitions]);
+    this.loadedMonths = this.loadedPartitions.filter(isWholeMonth).sort();
     this.options.onChange();
   }
 
@@ -131,7 +142,8 @@ export class ServerCopy {
   private mergeIntoData(documents: DocumentSet): void {
     const newerDocuments = filterDocuments(documents, (document, collection) => {
       const month = getDocumentMonth(document);
-      if (month !== null && !this.requestedMonths.has(month)) return false;
+      const petId = 'petId' in document ? document.petId : null;
+      if (month !== null && !isInPartitions(this.requestedPartitions, petId, month)) return false;
       return document.version > (findDocument(this.data, document, collection)?.version ?? -1);
     });
     if (listDocuments(newerDocuments).length > 0) this.data = mergeDocuments(this.data, newerDocuments);

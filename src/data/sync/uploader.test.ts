@@ -292,7 +292,7 @@ describe('answers', () => {
   it('does not drop a valid log when the batch that holds it is refused as a whole', async () => {
     const { client, call, callServer } = await setUpSync();
     call.mockImplementation((name, request) =>
-      name === 'logDose' ? callServer(name, request) : Promise.reject({ details: { reason: 'invalidRequest' } }),
+      'changes' in request ? Promise.reject({ details: { reason: 'invalidRequest' } }) : callServer(name, request),
     );
 
     await Promise.all([client.submitChange(REFILL), client.logDose(getViewDose(client), 'given')]);
