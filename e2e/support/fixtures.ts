@@ -55,21 +55,26 @@ function getLaunchUrl(options: PhoneOptions): string {
   return `${path}?${query}`;
 }
 
+async function closePhone(phone: Phone): Promise<void> {
+  if (!phone.page.isClosed()) await phone.stopApp();
+  await phone.page.context().close();
+}
+
 /** `openPhone` gives each phone its own browser context. An uncaught exception in any of them fails the test. */
 export const test = baseTest.extend<{ openPhone: (options?: PhoneOptions) => Promise<Phone> }>({
   async openPhone({ browser }, use) {
-    const contexts: BrowserContext[] = [];
+    const phones: Phone[] = [];
     const uncaughtErrors: string[] = [];
     await use(async (options = {}) => {
       const context = await createContext(browser, options);
-      contexts.push(context);
       context.on('weberror', (event) => uncaughtErrors.push(event.error().stack ?? event.error().message));
       const phone = new Phone(await context.newPage());
+      phones.push(phone);
       await phone.launch(getLaunchUrl(options));
       if (options.user) await phone.signIn(options.user);
       return phone;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(phones.map(closePhone));
     expect(uncaughtErrors).toEqual([]);
   },
 });
