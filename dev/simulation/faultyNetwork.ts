@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
 import { FunctionsError } from 'firebase/functions';
 
 import { isFulfilled } from '../../src/data/promises';
@@ -28,7 +29,9 @@ export class FaultyNetwork {
   }
 
   createBackend(): FaultyBackend {
-    const emulatorBackend = createEmulatorBackend();
+    // The SDK outlives a simulated restart. With this collector it then has an empty cache, as a new process does.
+    const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+    const emulatorBackend = createEmulatorBackend({ localCache });
     const backend: FaultyBackend = {
       ...emulatorBackend,
       requestFaults: [],

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { Mutex } from 'async-mutex';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from 'firebase/auth';
-import { connectFirestoreEmulator, disableNetwork, getFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  type FirestoreSettings,
+  initializeFirestore,
+} from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import type { Backend } from '../../src/data/backend/backend';
@@ -23,11 +28,11 @@ interface Listener {
 }
 
 /** The production backend on a Firebase app of its own, with a switch for the network. */
-export function createEmulatorBackend(): EmulatorBackend {
+export function createEmulatorBackend(firestoreSettings: FirestoreSettings = {}): EmulatorBackend {
   const { host, ports, projectId } = getStackAddresses();
   const app = initializeApp({ apiKey: 'emulator', projectId }, randomUUID());
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });
-  const firestore = getFirestore(app);
+  const firestore = initializeFirestore(app, firestoreSettings);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
