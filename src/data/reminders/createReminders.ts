@@ -20,6 +20,16 @@ const RECONCILE_DELAY_MS = 150;
 const SYNC_TIMEOUT_MS = 10_000;
 export const TEST_REMINDER_DELAY_SECONDS = 5;
 
+/** True for a live log or undo from the server, which must silence at once. A tap or a load of history can wait. */
+function hasReceivedDoseEntries(state: AppState, previousState: AppState): boolean {
+  return (
+    state.data?.doseEntriesByDate !== previousState.data?.doseEntriesByDate &&
+    state.pendingChanges.length === 0 &&
+    state.isHistoryComplete &&
+    state.loadedMonths.length === previousState.loadedMonths.length
+  );
+}
+
 export function createReminders(client: ReminderClient): Reminders {
   const { dependencies, store } = client;
   const { notifications, push, lifecycle, network, clock, createId } = dependencies;
@@ -43,11 +53,11 @@ export function createReminders(client: ReminderClient): Reminders {
     await updatePermission(notifications.getPermission());
   }
 
-  function handleStateChange(): void {
+  function handleStateChange(state: AppState, previousState: AppState): void {
     registrar.update();
     if (!reconciler.isOutdated()) return;
     // Android pauses timers in the background.
-    if (!lifecycle.isForeground()) {
+    if (!lifecycle.isForeground() || hasReceivedDoseEntries(state, previousState)) {
       void reconciler.run(false);
       return;
     }

@@ -7,7 +7,7 @@ const EARLY_DELIVERY_TOLERANCE_MS = 2000;
 
 interface PendingEntry {
   fireAtMs: number | null;
-  /** The content that this process scheduled, or null for a notification that it only found in the OS's list. */
+  /** The content that this process scheduled, or null when the OS may no longer hold an alarm for it. */
   signature: string | null;
 }
 
@@ -49,26 +49,28 @@ export function createNotificationWriter({ notifications, createId }: AppDepende
       });
     await settleAll(cancellations);
 
+    const isCurrent = (id: string): boolean =>
+      elapsedTimeById.has(id) || (upcomingTimeById.get(id) ?? Infinity) - nowMs < EARLY_DELIVERY_TOLERANCE_MS;
+    const deliveredIds = await notifications.listDeliveredIds();
+    const obsoleteIds = deliveredIds.filter((id) => id.startsWith(SCHEDULE_ID_PREFIX) && !isCurrent(id));
+    // A notification that has fired is no longer pending, and is needed again if the clock is set back.
+    entries.forEach((entry, id) => {
+      if ((entry.fireAtMs ?? 0) <= nowMs || obsoleteIds.includes(id)) entry.signature = null;
+    });
+
     const writes = upcoming.map(async (notification) => {
       const signature = JSON.stringify(notification);
       if (entries.get(notification.id)?.signature === signature) return;
       await notifications.schedule({ ...notification, requestId: createId() });
       entries.set(notification.id, { fireAtMs: notification.fireAtMs, signature });
     });
-    const isCurrent = (id: string): boolean =>
-      elapsedTimeById.has(id) || (upcomingTimeById.get(id) ?? Infinity) - nowMs < EARLY_DELIVERY_TOLERANCE_MS;
-    await settleAll([...writes, dismissDelivered((id) => id.startsWith(SCHEDULE_ID_PREFIX) && !isCurrent(id))]);
-  }
-
-  async function dismissDelivered(isObsolete: (id: string) => boolean): Promise<void> {
-    const deliveredIds = await notifications.listDeliveredIds();
-    await settleAll(deliveredIds.filter(isObsolete).map((id) => notifications.dismiss(id)));
+    await settleAll([...writes, ...obsoleteIds.map((id) => notifications.dismiss(id))]);
   }
 
   async function clear(): Promise<void> {
     knownEntries = null;
     await settleAll((await notifications.listPending()).map(({ id }) => notifications.cancel(id)));
-    await dismissDelivered(() => true);
+    await settleAll((await notifications.listDeliveredIds()).map((id) => notifications.dismiss(id)));
   }
 
   return { applySchedule, clear };
