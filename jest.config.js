@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/', '<rootDir>/functions/dist/'],
 };
@@ -30,6 +32,8 @@ function createPlatformProject(platform) {
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, and more than 4 workers only queue at the emulator.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...nodeConfig,

@@ -3,11 +3,10 @@ import type { DevSettings } from '../../dev/devSettings';
 import type { SharedItem } from '../../dev/fakes/shareSheet';
 import { createSession } from '../../dev/stack/createSession';
 import type { User } from '../../src/domain/household';
+import { stopApp } from './stopApp';
 
 /** Long enough for Metro's first build, when the tests reuse a running dev stack. */
 const LAUNCH_TIMEOUT_MS = 100_000;
-/** The Firestore SDK has no event for the delivery of an unsubscription. */
-const UNLISTEN_DELAY_MS = 400;
 
 /** One simulated phone. `page` drives the screens, and the methods control the device. */
 export class Phone {
@@ -24,7 +23,7 @@ export class Phone {
 
   /** Starts the app afresh at `url`. Stored data, the clock and the offline switch are kept. */
   async launch(url = '/'): Promise<void> {
-    await this.stopApp();
+    await stopApp(this.page);
     const bundleResponsePromise = this.page.waitForResponse(
       (response) => response.request().resourceType() === 'script',
       {
@@ -38,19 +37,6 @@ export class Phone {
     if (bundleResponse.status() >= 400)
       throw new Error(`The app failed to bundle: ${await this.readBundleError(bundleResponse.url())}`);
     await this.page.waitForFunction(() => window.dosetail.client.store.getState().status !== 'loading');
-  }
-
-  /**
-   * Removes the app's Firestore listeners. The emulator keeps those of a closed page and runs their queries again on
-   * every commit, which slows each later test.
-   */
-  async stopApp(): Promise<void> {
-    const wasRunning = await this.page.evaluate(async () => {
-      if (!('dosetail' in window)) return false;
-      await window.dosetail.client.stop();
-      return true;
-    });
-    if (wasRunning) await this.page.waitForTimeout(UNLISTEN_DELAY_MS);
   }
 
   /** Signs in with a custom token, and waits until the household's recent data is on the phone. */

@@ -4,6 +4,7 @@ import { TIME_ZONE } from '../../dev/testing/fixtures';
 import type { NotificationPermission } from '../../src/data/appState';
 import type { User } from '../../src/domain/household';
 import { Phone } from './Phone';
+import { stopApp } from './stopApp';
 import { DEFAULT_NOW_MS } from './testClock';
 
 const DISPLAYS = {
@@ -56,7 +57,7 @@ function getLaunchUrl(options: PhoneOptions): string {
 }
 
 async function closePhone(phone: Phone): Promise<void> {
-  if (!phone.page.isClosed()) await phone.stopApp();
+  await stopApp(phone.page);
   await phone.page.context().close();
 }
 
