@@ -6,6 +6,8 @@ import { buildHouseholdData, MEMBER_ID, parseInstant } from '../../dev/testing/f
 import { getRouteName, renderApp, renderScreen } from '../../dev/testing/renderScreen';
 import { navigationRef } from './navigation/navigationRef';
 
+jest.useFakeTimers();
+
 const INVITE_ROUTE_PARAMS = { inviteCode: 'AB2CD3EF' };
 const nowMs = parseInstant('2027-03-08 08:02');
 

@@ -7,7 +7,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { MedicationForm } from '../../domain/medications/medication';
 import { IconBadge, type IconComponent } from '../primitives';
 
-export const MEDICATION_FORM_ICONS: Record<MedicationForm, IconComponent> = {
+const MEDICATION_FORM_ICONS: Record<MedicationForm, IconComponent> = {
   pill: Pill,
   liquid: Droplet,
   injection: Syringe,

@@ -1,6 +1,6 @@
 export { DateField, TimeField } from './DateTimeFields';
 export { DoseRow } from './DoseRow';
 export { LoggedStatus, useIsEntryUnsynced } from './LoggedStatus';
-export { MEDICATION_FORM_ICONS, MedicationIcon } from './MedicationIcon';
+export { MedicationIcon } from './MedicationIcon';
 export { MemberAvatar } from './MemberAvatar';
 export { PetAvatar } from './PetAvatar';

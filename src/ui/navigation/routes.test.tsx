@@ -5,6 +5,8 @@ import { buildHouseholdData, buildMedication, buildMembership, buildMetric } fro
 import { getRouteName, renderApp, renderScreen } from '../../../dev/testing/renderScreen';
 import type { RootStackParamList, TabParamList } from './routes';
 
+jest.useFakeTimers();
+
 const pet = { petId: 'pet-1' };
 const medication = { medicationId: 'medication-1' };
 

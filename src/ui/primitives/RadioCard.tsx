@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../theme';
@@ -16,19 +16,9 @@ interface RadioCardProps extends Omit<ChoiceOption<unknown>, 'value'> {
   selected: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
-  /** Static content under the description. */
-  children?: ReactNode;
 }
 
-export function RadioCard({
-  label,
-  description,
-  icon,
-  selected,
-  style,
-  children,
-  ...props
-}: RadioCardProps): ReactElement {
+function RadioCard({ label, description, icon, selected, style, ...props }: RadioCardProps): ReactElement {
   const choiceStyles = useChoiceStyles();
   const iconColor = selected ? 'accent' : 'textSubtle';
   return (
@@ -46,7 +36,6 @@ export function RadioCard({
           {label}
         </Text>
         {!!description && <Text variant="secondary">{description}</Text>}
-        {children}
       </Stack>
       {icon && <Icon icon={icon} color={iconColor} />}
     </Pressable>

@@ -11,7 +11,7 @@ export { Icon, IconBadge, type IconComponent } from './Icon';
 export { ListGroup, ListRow, SwitchRow } from './List';
 export { Pressable } from './Pressable';
 export { ProgressBar, ProgressRing } from './Progress';
-export { RadioCard, RadioCardGroup } from './RadioCard';
+export { RadioCardGroup } from './RadioCard';
 export { Screen, TabScreen } from './Screen';
 export { Collapsible, Section, SectionLabel } from './Section';
 export { SelectField } from './SelectField';

@@ -18,6 +18,8 @@ import { getRouteName, renderScreen } from '../../../../dev/testing/renderScreen
 import type { Notice } from '../../../data/appState';
 import { getCurrentSchedule } from '../../../domain/medications/medication';
 
+jest.useFakeTimers();
+
 const MORNING_DOSE = 'Insulin for Miso at 07:00';
 const baseData = buildHouseholdData();
 const morningDose = getDose(baseData, '2027-03-08 07:00');
@@ -41,6 +43,17 @@ describe('logging', () => {
     expect(await screen.findByText('Given by Ana at 08:02')).toBeOnTheScreen();
     expect(playHaptic).toHaveBeenCalledTimes(1);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Insulin given to Miso');
+  });
+
+  it('keeps the logged dose on the next-dose card, so a second tap finds no button', async () => {
+    const medications = [buildMedication(), buildMedication({ id: 'medication-2', name: 'Gabapentin' })];
+    await renderToday({ data: buildHouseholdData({ medications }) });
+
+    await pressButton('Given, next dose: Insulin for Miso');
+    expect(screen.queryByRole('button', { name: /^Given, next dose/ })).toBeNull();
+
+    await act(() => jest.advanceTimersByTimeAsync(1500));
+    expect(screen.getByRole('button', { name: 'Given, next dose: Gabapentin for Miso' })).toBeOnTheScreen();
   });
 
   it('reopens the dose on Undo in the toast', async () => {
