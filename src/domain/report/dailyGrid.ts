@@ -13,6 +13,9 @@ import { getSecondDoseStatus, type MedicationSummary, type ReportContent } from 
 const MAX_DAYS_PER_MONTH = 31;
 /** A longer month continues in another table, so that every table fits on a page. */
 const MAX_ROWS_PER_TABLE = 24;
+/** A longer value, such as 1250 mL, is set smaller so that it stays on one line. */
+const MAX_CELL_LENGTH = 3;
+const EMPTY_CELL = markup`<td></td>`;
 const AS_NEEDED_KEY = 'as needed';
 
 /** Readings with a time of day are listed in the logs instead. */
@@ -63,8 +66,9 @@ function listMetricRows({ type, unit, points }: MetricSeries, formatter: Formatt
 }
 
 function renderCell(text: string | undefined, isDoseRow: boolean): Markup {
-  const isException = isDoseRow && text !== undefined && !text.endsWith(DOSE_SYMBOLS.given);
-  return isException ? markup`<td class="exception">${text}</td>` : markup`<td>${text}</td>`;
+  if (text === undefined) return EMPTY_CELL;
+  if (isDoseRow && !text.endsWith(DOSE_SYMBOLS.given)) return markup`<td class="exception">${text}</td>`;
+  return !isDoseRow && text.length > MAX_CELL_LENGTH ? markup`<td class="long">${text}</td>` : markup`<td>${text}</td>`;
 }
 
 function renderMonth(month: Month, rows: GridRow[], { range }: ReportContent, formatter: Formatter): Markup[] {

@@ -59,6 +59,7 @@ export function renderStyles({ widthPoints, heightPoints, marginPoints }: PageSi
     .grid .doses td { font-size: 11px; font-weight: 700; }
     .grid tr > :first-child, .grid .doses td:first-child { width: 20%; padding: 0 3px; font-size: 8.5px; text-align: left; }
     .grid .doses td:first-child { font-weight: 400; }
+    .grid .long { font-size: 6.3px; letter-spacing: -0.05em; }
     .grid .exception { background: #ddd; }
     .columns { display: flex; align-items: flex-start; gap: 2%; margin-bottom: 5px; }
     .columns-3 > table { width: 32%; }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CONDITION_METRICS } from '../../../domain/metrics/metric';
 import { CONDITION_LABELS, getMetricTitle } from '../../../domain/metrics/metricText';
@@ -11,6 +10,7 @@ import { useAction, useCanEdit, useClient, usePlan } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Badge, Banner, Button, Card, IconBadge, Row, Screen, Text, useToast } from '../../primitives';
 import { RESTRICTION_TEXTS } from '../../text';
+import { createStyles } from '../../theme';
 import { PetGuard } from '../history/PetGuard';
 import { CONDITION_ICONS, METRIC_ICONS } from './metricIcons';
 
@@ -18,6 +18,7 @@ import { CONDITION_ICONS, METRIC_ICONS } from './metricIcons';
 const MAX_TITLE_SCALE = 1.7;
 
 function TemplateCard({ pet, condition }: { pet: Pet; condition: Condition }): ReactElement {
+  const styles = useStyles();
   const client = useClient();
   const showToast = useToast();
   const { runAction } = useAction();
@@ -35,7 +36,7 @@ function TemplateCard({ pet, condition }: { pet: Pet; condition: Condition }): R
   };
 
   return (
-    <Card tone={isActive ? 'accent' : undefined}>
+    <Card style={isActive && styles.activeCard}>
       <Row wrap>
         <IconBadge icon={CONDITION_ICONS[condition]} tone={hasConditionTemplates ? 'accent' : 'neutral'} />
         <Text variant="subheading" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
@@ -104,6 +105,7 @@ export function TemplatesScreen({ route }: ScreenProps<'Templates'>): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  activeCard: { borderColor: colors.accent },
   title: { flexGrow: 1 },
-});
+}));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { parseInstant } from '../../../../dev/testing/fixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
@@ -7,7 +7,8 @@ it('keeps the question after a failed export, and exports once for a double tap'
   const { client } = await renderScreen('Report', { petId: 'pet-1' }, { nowMs: parseInstant('2027-03-08 08:00') });
   const sharePdf = jest.spyOn(client.dependencies.pdfExporter, 'sharePdf').mockRejectedValueOnce(new Error('ENOSPC'));
   await screen.findByText('In this report');
-  fireEvent.changeText(screen.getByLabelText('Question for your vet (optional)'), 'Is the dose right?');
+  const questionInput = screen.getByLabelText('Question for your vet (optional)');
+  await act(async () => fireEvent.changeText(questionInput, 'Is the dose right?'));
 
   fireEvent.press(screen.getByRole('button', { name: 'Export PDF' }));
   await screen.findByText(/The PDF couldn't be created/);
