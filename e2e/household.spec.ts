@@ -3,7 +3,7 @@ import { getVisibleText } from './support/account';
 import { getDoseButton } from './support/doses';
 import { confirmDialog, getTextbox, pressButtons } from './support/pets';
 
-function listReminderTimes(phone: Phone): Promise<number[]> {
+function listReminderTimes(phone: Phone): Promise<(number | null)[]> {
   return phone.evaluate(async ({ notifications }) => {
     const { pending } = await notifications.getState();
     return pending.filter(({ kind }) => kind === 'reminder').map(({ fireAtMs }) => fireAtMs);

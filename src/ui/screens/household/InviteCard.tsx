@@ -39,7 +39,7 @@ export function InviteCard({ invite: { code, expiresAt }, isHouseholdFull }: Inv
     const isConfirmed = await confirm({
       title: 'Revoke this invite?',
       message: `Nobody will be able to join with ${codeText}.`,
-      confirmLabel: 'Revoke',
+      confirmLabel: 'Revoke invite',
       destructive: true,
     });
     if (isConfirmed && (await runAction(() => client.revokeInvite(code)))) showToast({ message: 'Invite revoked' });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestClient } from '../../../../dev/testing/createTestClient';
 import { buildHousehold, buildHouseholdData, buildMembership, MEMBER_ID } from '../../../../dev/testing/fixtures';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { openRoute, renderApp, renderScreen } from '../../../../dev/testing/renderScreen';
 
 const FREE_DATA = buildHouseholdData({
@@ -9,8 +10,6 @@ const FREE_DATA = buildHouseholdData({
   memberships: [buildMembership()],
 });
 const PRO_RESPONSE = { documents: { households: [buildHousehold({ tier: 'pro', version: 2 })] } };
-
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Renders Today for the owner of a Free household, on a server that redeems every receipt as Pro. */
 async function renderFreeApp() {

@@ -3,6 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { buildUser, createTestClient } from '../../../../dev/testing/createTestClient';
 import { buildHousehold, buildHouseholdData, buildMembership } from '../../../../dev/testing/fixtures';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { getRouteName, openRoute, renderApp, renderScreen } from '../../../../dev/testing/renderScreen';
 import type { RefusalReason } from '../../../domain/refusal';
 
@@ -14,7 +15,6 @@ const SIGN_IN_RESPONSE = {
 };
 
 const buildRefusal = (reason: RefusalReason) => ({ details: { reason } });
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const fillField = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
