@@ -2,6 +2,7 @@ import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { getReference } from './database/collections';
+import { runTransaction } from './database/transactions';
 import { computeDigest } from './digest';
 import { createRefusal } from './request';
 
@@ -19,7 +20,7 @@ type RateLimitName = keyof typeof RATE_LIMITS;
 
 /**
  * Counts one request against each named limit for its key, in fixed windows, or refuses with `rateLimited`.
- * It uses atomic increments and no transaction, so a flood waits for no lock and a refusal costs no write.
+ * The increments follow no transactional read, so a flood waits for no lock, and a refusal costs no write.
  */
 export async function consumeRateLimits(keys: Partial<Record<RateLimitName, string>>, nowMs: number): Promise<void> {
   const counters = (Object.entries(keys) as [RateLimitName, string][]).map(([name, key]) => {
@@ -38,12 +39,12 @@ export async function consumeRateLimits(keys: Partial<Record<RateLimitName, stri
   }
 
   await assertCapacity(1);
-  const batch = getFirestore().batch();
-  for (const { reference, windowEndMs } of counters) {
-    const counter = { count: FieldValue.increment(1), purgeAt: Timestamp.fromMillis(windowEndMs) };
-    batch.set(reference, counter, { merge: true });
-  }
-  await batch.commit();
+  await runTransaction(async (transaction) => {
+    for (const { reference, windowEndMs } of counters) {
+      const counter = { count: FieldValue.increment(1), purgeAt: Timestamp.fromMillis(windowEndMs) };
+      transaction.set(reference, counter, { merge: true });
+    }
+  });
   // Concurrent requests all pass the first check.
   await assertCapacity(0);
 }

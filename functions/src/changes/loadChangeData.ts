@@ -1,5 +1,5 @@
 import { uniq, uniqBy } from 'es-toolkit/array';
-import { type DocumentSnapshot, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { Change, ChangeType } from '../../../src/domain/changes/change';
 import { getMembershipId } from '../../../src/domain/household';
@@ -61,13 +61,12 @@ async function fetchDoseEntries(householdId: string, changes: Change[]): Promise
       .map(({ medicationId, date }) => ({ householdId, medicationId, date })),
     ({ medicationId, date }) => `${medicationId}_${date}`,
   );
-  const snapshots = await Promise.all(
-    filters.flatMap((filter) => [
-      buildQuery('byDoseDate', 'doseLogs', filter).get(),
-      buildQuery('byDoseDate', 'doseConflicts', filter).get(),
-    ]),
-  );
-  return collectDocuments(snapshots.flatMap(({ docs }): DocumentSnapshot[] => docs));
+  if (filters.length === 0) return {};
+  const [doseLogs, doseConflicts] = await Promise.all([
+    fetchDocuments(buildQuery('byDoseDate', 'doseLogs', ...filters)),
+    fetchDocuments(buildQuery('byDoseDate', 'doseConflicts', ...filters)),
+  ]);
+  return { doseLogs, doseConflicts };
 }
 
 /** A deleted pet's documents exist until its cascade ends, and must not be changed meanwhile. */

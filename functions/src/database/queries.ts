@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import { Filter, type Query } from 'firebase-admin/firestore';
 
 import { getCollection, type StoredCollectionName, type StoredDocuments } from './collections';
 
@@ -29,16 +29,21 @@ export const QUERY_DEFINITIONS = {
 
 type Definitions = typeof QUERY_DEFINITIONS;
 
+type FieldName<Name extends keyof Definitions> = Definitions[Name]['fields'][number];
+
+/** Matches the documents that equal any of `alternatives`. Firestore allows from 1 to 30 of them. */
 export function buildQuery<Name extends keyof Definitions, Collection extends Definitions[Name]['collections'][number]>(
   name: Name,
   collection: Collection,
-  values: Record<Definitions[Name]['fields'][number], string>,
+  ...alternatives: Record<FieldName<Name>, string>[]
 ): Query<StoredDocuments[Collection]> {
-  const fields: readonly Definitions[Name]['fields'][number][] = QUERY_DEFINITIONS[name].fields;
-  return fields.reduce<Query<StoredDocuments[Collection]>>(
-    (query, field) => query.where(field, '==', values[field]),
-    getCollection(collection),
+  // Firestore ignores an empty filter, so the query would match every household.
+  if (alternatives.length === 0) throw new Error(`alternatives of query ${name} must not be empty`);
+  const fields: readonly FieldName<Name>[] = QUERY_DEFINITIONS[name].fields;
+  const filters = alternatives.map((values) =>
+    Filter.and(...fields.map((field) => Filter.where(field, '==', values[field]))),
   );
+  return getCollection(collection).where(Filter.or(...filters));
 }
 
 /**

@@ -21,12 +21,13 @@ function getCodeReference(email: string): DocumentReference<StoredDocuments['sig
 export async function issueSignInCode(email: string): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const expiresAt = Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
-  await getCodeReference(email).set({
+  const signInCode = {
     codeDigest: computeDigest('code', email, code),
     expiresAt,
     attemptCount: 0,
     purgeAt: Timestamp.fromMillis(expiresAt),
-  });
+  };
+  await runTransaction(async (transaction) => void transaction.set(getCodeReference(email), signInCode));
   return code;
 }
 
