@@ -1,6 +1,6 @@
 import type { AppClient } from '../../src/data/appClient';
 import type { Backend } from '../../src/data/backend/backend';
-import type { ChangeDraft } from '../../src/domain/changes/change';
+import type { ChangeDraft, ChangeType } from '../../src/domain/changes/change';
 import type { Dose } from '../../src/domain/doses/dose';
 import type { User } from '../../src/domain/household';
 import type { HouseholdData } from '../../src/domain/householdData';
@@ -12,6 +12,8 @@ import { MemoryServer } from './memoryServer';
 export const MORNING = '2027-03-08 07:00';
 export const EVENING = '2027-03-08 19:00';
 export const NOW_MS = parseInstant('2027-03-08 07:05');
+export const OFFLINE_ERROR = new Error('offline');
+export const REFILL = { type: 'refillMedication', medicationId: 'medication-1', quantity: 1 } as const;
 
 export interface SyncSetup {
   client: TestClient;
@@ -41,6 +43,10 @@ export function getViewDose(client: AppClient, dateAndTime = MORNING): Dose {
 
 export function getViewStock(client: AppClient): number | null {
   return getMedication(getView(client)).stockCount;
+}
+
+export function listPendingTypes({ client }: SyncSetup): ChangeType[] {
+  return client.store.getState().pendingChanges.map(({ payload }) => payload.type);
 }
 
 /** Returns a synced client on a `MemoryServer`, with fake timers at `NOW_MS`. The default stock is 10. */

@@ -1,8 +1,6 @@
 import { buildUser, createTestClient, restartTestClient, stopTestClients } from '../../../dev/testing/createTestClient';
 import { buildHouseholdData, MEMBER_ID } from '../../../dev/testing/fixtures';
-import { advanceTime, getViewDose, setUpSync } from '../../../dev/testing/syncFixtures';
-
-const OFFLINE_ERROR = new Error('offline');
+import { advanceTime, getViewDose, OFFLINE_ERROR, setUpSync } from '../../../dev/testing/syncFixtures';
 
 afterEach(stopTestClients);
 

@@ -14,10 +14,9 @@ import {
   OWNER_ID,
   parseInstant,
 } from '../../../dev/testing/fixtures';
-import { advanceTime, getView, getViewDose, NOW_MS, setUpSync } from '../../../dev/testing/syncFixtures';
+import { advanceTime, getView, getViewDose, NOW_MS, OFFLINE_ERROR, setUpSync } from '../../../dev/testing/syncFixtures';
 import { USER_KEY } from '../storage/keys';
 
-const OFFLINE_ERROR = new Error('offline');
 const NEW_HOUSEHOLD = buildHousehold({ householdId: 'household-2', ownerId: MEMBER_ID });
 const REMOVAL = { version: 2, householdId: 'household-2', ownedHouseholdId: 'household-2', removedAt: NOW_MS };
 

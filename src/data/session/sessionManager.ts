@@ -12,6 +12,7 @@ import { getHouseholdPrefix, USER_KEY } from '../storage/keys';
 import { readRecord, writeRecord } from '../storage/records';
 import { SIGNED_OUT_STATE, updateState } from '../store';
 import { ChangeQueue } from '../sync/changeQueue';
+import { ListenerMonitor } from '../sync/listenerMonitor';
 import { type DocumentSource, Subscription } from '../sync/subscription';
 import { HouseholdSession } from './householdSession';
 
@@ -27,6 +28,7 @@ export interface SessionManagerOptions {
 export class SessionManager {
   session: HouseholdSession | null = null;
   private readonly mutex = new Mutex();
+  private readonly listenerMonitor: ListenerMonitor;
   private userSubscription: Subscription | null = null;
   /** Undefined until auth has restored its sign-in. */
   private authUserId: string | null | undefined;
@@ -34,6 +36,7 @@ export class SessionManager {
   private readonly authRestored: Promise<void>;
 
   constructor(private readonly options: SessionManagerOptions) {
+    this.listenerMonitor = new ListenerMonitor(options.store);
     this.authRestored = new Promise((resolve) => (this.onAuthRestored = resolve));
   }
 
@@ -191,10 +194,13 @@ export class SessionManager {
     const { session, isAuthenticated } = this;
     if (session && isAuthenticated) {
       const source = this.createUserSource(session.user.id);
-      this.userSubscription ??= new Subscription(this.options.dependencies.backend, source);
+      this.userSubscription ??= new Subscription(this.options.dependencies.backend, source, (isFromCache) =>
+        this.listenerMonitor.recordSnapshot(isFromCache),
+      );
     } else {
       this.userSubscription?.stop();
       this.userSubscription = null;
+      this.listenerMonitor.reset();
     }
     if (!session) return;
     session.setSyncEnabled(isAuthenticated);

@@ -7,14 +7,13 @@ import {
   getViewDose,
   getViewStock,
   NOW_MS,
+  OFFLINE_ERROR,
   setUpSync,
 } from '../../../dev/testing/syncFixtures';
 import { createAsNeededSlot } from '../../domain/doses/asNeeded';
 import { findLastGivenEntry } from '../../domain/doses/dose';
 import { PHOTO_URI_PREFIX } from '../../domain/pet';
 import { getHouseholdPrefix, QUEUE_KEY } from '../storage/keys';
-
-const OFFLINE_ERROR = new Error('offline');
 
 afterEach(stopTestClients);
 

@@ -1,13 +1,16 @@
+import { range } from 'es-toolkit/math';
+
 import { generateHousehold } from '../../../dev/seed/generateHousehold';
 import { toDocumentSet } from '../../../dev/seed/toDocumentSet';
 import { buildUser, createTestClient, restartTestClient, stopTestClients } from '../../../dev/testing/createTestClient';
-import { buildLogDraft, HOUSEHOLD_ID, MEMBER_ID } from '../../../dev/testing/fixtures';
+import { buildLogDraft, buildMetric, HOUSEHOLD_ID, MEMBER_ID } from '../../../dev/testing/fixtures';
 import { MemoryServer } from '../../../dev/testing/memoryServer';
 import { advanceTime, EVENING, getView, getViewDose, NOW_MS, setUpSync } from '../../../dev/testing/syncFixtures';
 import { getTodayView } from '../../domain/doses/today';
 import { getMembershipId } from '../../domain/household';
 import { listMembers } from '../../domain/householdData';
 import type { BackendQuery } from '../backend/backend';
+import { createChangesQuery } from '../backend/queries';
 
 afterEach(stopTestClients);
 
@@ -29,6 +32,32 @@ describe('listeners', () => {
     await advanceTime();
 
     expect(client.store.getState().data).toBe(data);
+  });
+
+  it('reports offline while the server has confirmed nothing for 10 seconds', async () => {
+    const { client, server } = await setUpSync();
+    server.listeners.forEach(({ onSnapshot }) => onSnapshot({ documents: [], isFromCache: true }));
+    await advanceTime(9000);
+    expect(client.store.getState().isOffline).toBe(false);
+    await advanceTime(1000);
+    expect(client.store.getState().isOffline).toBe(true);
+
+    server.setDocuments({});
+
+    expect(client.store.getState().isOffline).toBe(false);
+  });
+
+  it('restarts a listener from the new cursor once its result exceeds 100 documents', async () => {
+    const { server } = await setUpSync();
+    const metrics = range(101).map((index) => buildMetric({ id: `metric-${index}`, version: 100 + index }));
+
+    server.setDocuments({ metrics });
+    await advanceTime();
+
+    const queries = [...server.listeners].map(({ query }) => query);
+    expect(queries.filter(({ collection }) => collection === 'metrics')).toEqual([
+      createChangesQuery('metrics', HOUSEHOLD_ID, 200),
+    ]);
   });
 
   it('subscribes again after a listener error', async () => {

@@ -21,6 +21,7 @@ export class Subscription {
   constructor(
     private readonly backend: Backend,
     private readonly source: DocumentSource,
+    private readonly onSnapshot?: (isFromCache: boolean) => void,
   ) {
     this.subscribe();
   }
@@ -49,6 +50,7 @@ export class Subscription {
       this.backoff.schedule();
     };
     const handleSnapshot = async ({ documents, isFromCache }: Snapshot): Promise<void> => {
+      this.onSnapshot?.(isFromCache);
       if (isFromCache) return;
       if (!(await isFulfilled(this.source.receive(documents)))) return handleError();
       if (this.unsubscribe !== unsubscribe) return;

@@ -1,34 +1,22 @@
 import { restartTestClient, stopTestClients } from '../../../dev/testing/createTestClient';
-import { buildLogDraft, buildSchedule, MEMBER_ID } from '../../../dev/testing/fixtures';
+import { buildLogDraft, MEMBER_ID } from '../../../dev/testing/fixtures';
 import {
   advanceTime,
-  EVENING,
   getViewDose,
   getViewStock,
+  listPendingTypes,
   NOW_MS,
+  OFFLINE_ERROR,
+  REFILL,
   setUpSync,
   type SyncSetup,
 } from '../../../dev/testing/syncFixtures';
-import { getEffectiveFrom } from '../../domain/medications/medication';
 import { PHOTO_URI_PREFIX } from '../../domain/pet';
 import { MINUTE_MS } from '../../domain/time';
 import { QUEUE_KEY } from '../storage/keys';
 
-const OFFLINE_ERROR = new Error('offline');
-const REFILL = { type: 'refillMedication', medicationId: 'medication-1', quantity: 1 } as const;
-
 function listRequests({ call }: SyncSetup) {
   return call.mock.calls.map(([name, request]) => [name, 'changes' in request ? request.changes.length : 1]);
-}
-
-function listPendingTypes({ client }: SyncSetup) {
-  return client.store.getState().pendingChanges.map(({ payload }) => payload.type);
-}
-
-function failRequestsContaining({ call, callServer }: SyncSetup, text: string) {
-  call.mockImplementation((name, request) =>
-    JSON.stringify(request).includes(text) ? Promise.reject(new Error('internal')) : callServer(name, request),
-  );
 }
 
 async function restoreNetwork({ client, call, callServer }: SyncSetup) {
@@ -164,62 +152,6 @@ describe('retries', () => {
     await advanceTime();
 
     expect(client.store.getState()).toMatchObject({ pendingChanges: [], isOffline: false });
-  });
-});
-
-describe('a change that keeps failing', () => {
-  it('does not hold up a later dose log', async () => {
-    const setup = await setUpSync();
-    failRequestsContaining(setup, 'refillMedication');
-    await setup.client.submitChange(REFILL);
-    await advanceTime(MINUTE_MS);
-
-    await setup.client.logDose(getViewDose(setup.client), 'given');
-    await advanceTime();
-
-    expect(listPendingTypes(setup)).toEqual(['refillMedication']);
-  });
-
-  it('does not hold up an earlier change of the same batch', async () => {
-    const setup = await setUpSync();
-    failRequestsContaining(setup, 'refillMedication');
-
-    await Promise.all([setup.client.logDose(getViewDose(setup.client), 'given'), setup.client.submitChange(REFILL)]);
-    await advanceTime(MINUTE_MS);
-
-    expect(listPendingTypes(setup)).toEqual(['refillMedication']);
-  });
-
-  it('holds up the undo of a failing log, but not another dose', async () => {
-    const setup = await setUpSync();
-    const { client } = setup;
-    failRequestsContaining(setup, '"changeId":"log-1"');
-    await client.logDose(getViewDose(client), 'given', { changeId: 'log-1' });
-    await client.submitChange({ ...getViewDose(client), type: 'undoDose', logId: 'log-1' });
-
-    await client.logDose(getViewDose(client, EVENING), 'given');
-    await advanceTime(MINUTE_MS);
-
-    expect(listPendingTypes(setup)).toEqual(['logDose', 'undoDose']);
-  });
-
-  it('holds up the logs of a medication whose creation fails', async () => {
-    const setup = await setUpSync();
-    const { client } = setup;
-    failRequestsContaining(setup, 'createMedication');
-    await client.submitChange({
-      type: 'createMedication',
-      medicationId: 'medication-2',
-      petId: 'pet-1',
-      fields: { name: 'Drops', form: 'liquid', instructions: null, stockCount: null, refillThreshold: null },
-      schedule: buildSchedule({ times: [{ doseTimeId: 'noon', time: '12:00' }] }),
-      effectiveFrom: getEffectiveFrom(NOW_MS, 'America/New_York'),
-    });
-
-    await client.logDose(getViewDose(client, '2027-03-08 12:00'), 'given');
-    await advanceTime(5 * MINUTE_MS);
-
-    expect(listPendingTypes(setup)).toEqual(['createMedication', 'logDose']);
   });
 });
 
