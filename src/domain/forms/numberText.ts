@@ -9,6 +9,8 @@ export interface NumberRule {
   isInteger?: boolean;
   /** The message for a blank field. */
   emptyMessage: string;
+  /** Replaces the generic message for a number outside the range. */
+  rangeMessage?: string;
 }
 
 export type NumberResult = { value: number } | { message: string };
@@ -36,12 +38,13 @@ export function formatEditableNumber(value: number | null, decimalSeparator: Dec
 export function parseNumberText(text: string, rule: NumberRule, decimalSeparator: DecimalSeparator): NumberResult {
   const formatNumber = (value: number): string => formatEditableNumber(value, decimalSeparator);
   const rangeText = `from ${formatNumber(rule.min)} to ${formatNumber(rule.max)}`;
-  const rangeMessage = `Enter a ${rule.isInteger ? 'whole ' : ''}number ${rangeText}.`;
+  const rangeMessage = rule.rangeMessage ?? `Enter a ${rule.isInteger ? 'whole ' : ''}number ${rangeText}.`;
   const result = parseDecimal(text, decimalSeparator);
 
   if ('value' in result) {
     const { value } = result;
-    if (value === 0 && rule.min > 0 && !rule.isInteger) return { message: 'Enter a number above 0.' };
+    if (value === 0 && rule.min > 0 && !rule.isInteger && !rule.rangeMessage)
+      return { message: 'Enter a number above 0.' };
     const isAllowed = value >= rule.min && value <= rule.max && (!rule.isInteger || Number.isInteger(value));
     return isAllowed ? result : { message: rangeMessage };
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import type { MeasuredType, MetricFormValues } from '../../../domain/forms/metricForm';
 import { METRIC_RANGES, type MetricFields, type MetricType } from '../../../domain/metrics/metric';
 import { LEVEL_LABELS, METRIC_LABELS, SEVERITY_LABELS } from '../../../domain/metrics/metricText';
 import { getInstantMs, getLocalDate, getLocalTime } from '../../../domain/time';
@@ -9,7 +10,6 @@ import { DateField, TimeField } from '../../components';
 import { useTimeZone } from '../../hooks';
 import { ErrorText, Field, FormTextField, Row, SegmentedControl, Stack, Stepper, TextField } from '../../primitives';
 import { useHistoryWindow } from '../history/useHistoryWindow';
-import type { MeasuredType, MetricFormValues } from './metricForm';
 
 interface InputProps {
   control: Control<MetricFormValues, unknown, MetricFields>;

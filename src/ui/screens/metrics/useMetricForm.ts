@@ -4,19 +4,19 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import type { ChangeDraft } from '../../../domain/changes/change';
-import type { Metric, MetricFields, MetricType, MetricUnit } from '../../../domain/metrics/metric';
-import { describeMetric, METRIC_LABELS } from '../../../domain/metrics/metricText';
-import { getPreferredUnit } from '../../../domain/metrics/units';
-import type { Pet } from '../../../domain/pet';
-import { useAction, useClient, useFormatter } from '../../hooks';
-import { useConfirm, useDiscardGuard, useToast } from '../../primitives';
 import {
   createEmptyValues,
   createMetricFormSchema,
   getFormValues,
   type MetricFormValues,
   splitDuration,
-} from './metricForm';
+} from '../../../domain/forms/metricForm';
+import type { Metric, MetricFields, MetricType, MetricUnit } from '../../../domain/metrics/metric';
+import { describeMetric, METRIC_LABELS } from '../../../domain/metrics/metricText';
+import { getPreferredUnit } from '../../../domain/metrics/units';
+import type { Pet } from '../../../domain/pet';
+import { useAction, useClient, useFormatter } from '../../hooks';
+import { useConfirm, useDiscardGuard, useToast } from '../../primitives';
 import { usePetMetrics } from './usePetMetrics';
 import { type SeizureTimer, useSeizureTimer } from './useSeizureTimer';
 

@@ -1,6 +1,6 @@
-import { buildMetric, LOCALE, TIME_ZONE } from '../../../../dev/testing/fixtures';
-import { createFormatter } from '../../../domain/format';
-import { metricFieldsSchema, type MetricType } from '../../../domain/metrics/metric';
+import { buildMetric, LOCALE, TIME_ZONE } from '../../../dev/testing/fixtures';
+import { createFormatter } from '../format';
+import { metricFieldsSchema, type MetricType } from '../metrics/metric';
 import { createEmptyValues, createMetricFormSchema, getFormValues, type MetricFormValues } from './metricForm';
 
 const formatter = createFormatter(LOCALE, TIME_ZONE);
@@ -29,8 +29,9 @@ it.each<[MetricType, Partial<MetricFormValues>, object]>([
 it.each<[MetricType, Partial<MetricFormValues>, string]>([
   ['glucose', { glucose: '900' }, 'Enter a reading between 10 and 800 mg/dL.'],
   ['glucose', { glucose: '0.5', units: MMOL_UNITS }, 'Enter a reading between 0.6 and 44.4 mmol/L.'],
+  ['glucose', { glucose: '0' }, 'Enter a reading between 10 and 800 mg/dL.'],
   ['weight', { weight: '' }, 'Enter a weight between 0.1 and 150 lb.'],
-  ['water_ml', { water_ml: '1,000' }, 'That could be read two ways. Write it like 1500, 1.5 or 1 1/2.'],
+  ['water_ml', { water_ml: '1,000' }, '“1,000” can be read in two ways. Write it like 1000 or 1.5.'],
   ['urine', {}, 'Choose one.'],
   ['seizure', { minutes: '60', seconds: '1', severity: 'mild' }, 'Enter a duration between 1 second and 60 minutes.'],
   ['seizure', { minutes: 'two', seconds: '5', severity: 'mild' }, 'Enter a duration between 1 second and 60 minutes.'],

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../../../domain/fields';
-import type { Formatter } from '../../../domain/format';
+import { LIMITS } from '../fields';
+import type { Formatter } from '../format';
 import {
   METRIC_RANGES,
   type MetricFields,
   type MetricType,
   type MetricUnit,
   SEIZURE_DURATION_SEC,
-} from '../../../domain/metrics/metric';
-import { parseDecimal } from '../../../domain/parseDecimal';
-import { getDecimalErrorMessage } from '../../text/decimalText';
+} from '../metrics/metric';
+import { parseDecimal } from '../parseDecimal';
+import { formatEditableNumber, parseNumberText } from './numberText';
 
 export type MeasuredType = 'weight' | 'water_ml' | 'glucose';
 
@@ -70,7 +70,9 @@ export function getFormValues(metric: MetricFields, formatter: Formatter): Metri
   const { type, value, unit, durationSec, severity, recordedAt, note } = metric;
   return {
     ...createEmptyValues({ weight: unit, water_ml: unit, glucose: unit }, recordedAt),
-    ...(durationSec === null ? { [type]: unit ? formatter.formatNumber(value) : value } : splitDuration(durationSec)),
+    ...(durationSec === null
+      ? { [type]: unit ? formatEditableNumber(value, formatter.locale.decimalSeparator) : value }
+      : splitDuration(durationSec)),
     severity,
     note: note ?? '',
   };
@@ -86,16 +88,13 @@ function readMeasurement(
   const range = METRIC_RANGES[type].find((candidate) => candidate.unit === unit);
   if (!range) throw new Error(`unit ${unit} is not valid for type ${type}`);
 
-  const { decimalSeparator } = formatter.locale;
-  const result = parseDecimal(values[type], decimalSeparator);
-  if ('value' in result && result.value >= range.min && result.value <= range.max) return result.value;
-  if ('error' in result && result.error === 'ambiguous') {
-    return addError(type, getDecimalErrorMessage(result.error, decimalSeparator));
-  }
   // Rounding inward keeps both stated ends valid: 10 to 800 mg/dL is 0.6 to 44.4 mmol/L.
   const minText = formatter.formatNumber(Math.ceil(range.min * 10) / 10);
   const maxText = formatter.formatNumber(Math.floor(range.max * 10) / 10);
-  return addError(type, `Enter ${MEASUREMENT_NOUNS[type]} between ${minText} and ${maxText} ${unit}.`);
+  const rangeMessage = `Enter ${MEASUREMENT_NOUNS[type]} between ${minText} and ${maxText} ${unit}.`;
+  const rule = { min: range.min, max: range.max, rangeMessage, emptyMessage: rangeMessage };
+  const result = parseNumberText(values[type], rule, formatter.locale.decimalSeparator);
+  return 'value' in result ? result.value : addError(type, result.message);
 }
 
 function readDurationSec(values: MetricFormValues, { locale }: Formatter, addError: AddError): number {
