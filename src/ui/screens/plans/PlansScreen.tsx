@@ -146,11 +146,6 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
       <Section title={`What ${TIER_NAMES[selectedPlan.tier]} includes`}>
         <BenefitList benefits={listBenefits(selectedPlan)} />
       </Section>
-      {isOwner && offers.status === 'ready' && (
-        <Text variant="secondary" align="center">
-          Paid plans renew until you cancel them in your app store.
-        </Text>
-      )}
       {canUseStore && (
         <Button
           label="Restore purchase"
@@ -158,6 +153,11 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
           loading={purchase.pendingOperation === 'restore'}
           onPress={purchase.restorePurchase}
         />
+      )}
+      {isOwner && offers.status === 'ready' && (
+        <Text variant="secondary" align="center">
+          Paid plans renew until you cancel them in your app store.
+        </Text>
       )}
     </Screen>
   );
