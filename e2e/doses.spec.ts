@@ -58,7 +58,7 @@ test('the first of two offline logs wins, and both members are told @acceptance-
   await expect(ben.page.getByText('Already given by Ana at 8:02 AM')).toBeVisible();
   for (const phone of [ana, ben]) {
     await expect(phone.page.getByText('Logged twice: Insulin for Miso')).toBeVisible();
-    await expect(getDoseRow(phone, MORNING_DOSE)).toContainText(/Given by Ana at 8:02\sAM.*Given by Ben at 8:20\sAM/);
+    await expect(getDoseRow(phone, MORNING_DOSE)).toContainText(/Given by Ana at\s8:02\sAM.*Given by Ben at\s8:20\sAM/);
   }
   expect(await getStockCount(ana)).toBe(28);
 

@@ -43,7 +43,7 @@ test("a log on one phone cancels the other's reminder", { tag: '@acceptance-4' }
 
   await tapGiven(ana);
 
-  await expect(ben.page.getByText(/Given by Ana at 6:50/).first()).toBeVisible();
+  await expect(ben.page.getByText('Given by Ana at 6:50').first()).toBeVisible();
   await expect.poll(() => listMorningKinds(ben, 'pending')).toEqual([]);
   await expect.poll(() => ben.evaluate(({ push }) => push.store.getState().receivedCount)).toBe(1);
 });
@@ -114,7 +114,7 @@ test('a denied permission links to the settings and does not block logging', asy
   await expect(page.getByText('Reminders are off')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await tapGiven(phone);
-  await expect(page.getByText(/Given by Ana at 8:02/).first()).toBeVisible();
+  await expect(page.getByText('Given by Ana at 8:02').first()).toBeVisible();
 });
 
 test('the settings reschedule the reminders and send a test', async ({ openPhone }) => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildUser, createTestClient } from '../../dev/testing/createTestClient';
-import { buildHouseholdData, MEMBER_ID, parseInstant } from '../../dev/testing/fixtures';
+import { buildHouseholdData, buildMembership, parseInstant } from '../../dev/testing/fixtures';
 import { getRouteName, renderApp, renderScreen } from '../../dev/testing/renderScreen';
 import { navigationRef } from './navigation/navigationRef';
 
@@ -31,16 +31,23 @@ describe('an invite link', () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Welcome', params: INVITE_ROUTE_PARAMS });
   });
 
-  it.each([
-    ['is offered again after a sign-in that did not join', undefined, 'JoinHousehold'],
-    ['is complete after a sign-in that joined', MEMBER_ID, 'Today'],
-  ])('%s', async (_, userId, expectedRouteName) => {
+  it('is not opened again after Welcome has used it', async () => {
     const client = await launchFromInviteLink({ data: null });
     const data = buildHouseholdData();
 
-    await act(async () => client.store.setState({ status: 'signedIn', data, user: buildUser(data, userId) }));
+    await act(async () => client.store.setState({ status: 'signedIn', data, user: buildUser(data) }));
 
-    expect(getRouteName()).toBe(expectedRouteName);
+    expect(getRouteName()).toBe('Today');
+  });
+
+  it('waits until the user has entered a name', async () => {
+    const client = await launchFromInviteLink({
+      data: buildHouseholdData({ memberships: [buildMembership({ displayName: '' })] }),
+    });
+
+    await act(async () => client.store.setState({ user: buildUser(buildHouseholdData()) }));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'JoinHousehold', params: INVITE_ROUTE_PARAMS });
   });
 });
 

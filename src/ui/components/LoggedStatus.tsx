@@ -8,6 +8,10 @@ import { useAppState, useFormatter, useHouseholdSelector } from '../hooks';
 import { Icon, Row, Text } from '../primitives';
 import { MemberAvatar } from './MemberAvatar';
 
+/** A line breaks before "at 08:02", not inside it. */
+const TIME_PREPOSITION = / (at|around) /g;
+const NO_BREAK_SPACE = '\u00A0';
+
 /** True while the entry, or a later edit of it, is in the queue. */
 export function useIsEntryUnsynced({ logId }: DoseEntry): boolean {
   return useAppState(({ pendingChanges }) =>
@@ -24,7 +28,7 @@ export function LoggedStatus({ entry }: { entry: DoseEntry }): ReactElement {
     <Row gap="sm">
       <MemberAvatar userId={entry.byUserId} size={24} />
       <Text variant="secondaryStrong" color={entry.action === 'given' ? 'success' : 'textSubtle'} style={styles.text}>
-        {description}
+        {description.replace(TIME_PREPOSITION, ` $1${NO_BREAK_SPACE}`)}
       </Text>
       {isUnsynced && (
         <View accessible role="img" aria-label="Not synced yet">

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { useClient } from '../hooks';
 import { parseInviteLink } from './inviteLink';
 import { navigationRef } from './navigationRef';
 import type { SessionStage } from './RootNavigator';
@@ -10,15 +9,10 @@ interface InviteLink {
   inviteCode: string;
 }
 
-/**
- * Opens an invite link on JoinHousehold, or on Welcome while signed out. A link waits while `readyStage` is null or
- * `unnamed`, and is offered again after a sign-in that left the user in their own household.
- */
+/** Opens an invite link on JoinHousehold, or on Welcome while signed out. It waits until one of the two exists. */
 export function useInviteLink(readyStage: SessionStage | null): void {
-  const { store } = useClient();
   const [link, setLink] = useState<InviteLink | null>(null);
-  const welcomeLinkRef = useRef<InviteLink>(null);
-  const completedLinkRef = useRef<InviteLink>(null);
+  const openedLinkRef = useRef<InviteLink>(null);
 
   useEffect(() => {
     const receiveUrl = (url: string | null): void => {
@@ -31,15 +25,8 @@ export function useInviteLink(readyStage: SessionStage | null): void {
   }, []);
 
   useEffect(() => {
-    if (!link || link === completedLinkRef.current) return;
-    if (readyStage === 'signedOut') {
-      welcomeLinkRef.current = link;
-      navigationRef.navigate('Welcome', link);
-    } else if (readyStage === 'signedIn') {
-      completedLinkRef.current = link;
-      const { data, user } = store.getState();
-      const wasRedeemedAtSignIn = link === welcomeLinkRef.current && data?.household.ownerId !== user?.id;
-      if (!wasRedeemedAtSignIn) navigationRef.navigate('JoinHousehold', link);
-    }
-  }, [link, readyStage, store]);
+    if (!link || link === openedLinkRef.current || readyStage === null || readyStage === 'unnamed') return;
+    openedLinkRef.current = link;
+    navigationRef.navigate(readyStage === 'signedOut' ? 'Welcome' : 'JoinHousehold', link);
+  }, [link, readyStage]);
 }

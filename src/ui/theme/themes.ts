@@ -96,7 +96,8 @@ function createTheme(scheme: ColorScheme, colors: Record<ColorName, string>): Th
     tones: {
       accent: createTone(colors.accent),
       success: createTone(colors.success),
-      warning: createTone(colors.warning),
+      // The light scheme's dark amber would tint gray, so both schemes tint with the bright one.
+      warning: { ...createTone(DARK_COLORS.warning), foreground: colors.warning },
       danger: createTone(colors.danger),
       neutral: createTone(colors.textSubtle),
     },
