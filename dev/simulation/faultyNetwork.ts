@@ -5,6 +5,7 @@ import { FunctionsError } from 'firebase/functions';
 import { isFulfilled } from '../../src/data/promises';
 import type { ChangeResult, ChangesResponse } from '../../src/domain/api';
 import { createEmulatorBackend, type EmulatorBackend } from '../testing/createEmulatorBackend';
+import { QueryLock } from '../testing/emulatorListeners';
 import type { RequestFault } from './steps';
 
 type Request = () => Promise<unknown>;
@@ -21,6 +22,7 @@ export class FaultyNetwork {
   readonly answers: ChangeResult[] = [];
   /** The emulator takes seconds to resolve contended transactions, so the requests arrive one at a time. */
   private readonly serverMutex = new Mutex();
+  private readonly queryLock = new QueryLock();
   private readonly lateRequests: Request[] = [];
   private readonly signedOutBackend = createEmulatorBackend();
 
@@ -31,7 +33,7 @@ export class FaultyNetwork {
   createBackend(): FaultyBackend {
     // The SDK outlives a simulated restart. With this collector it then has an empty cache, as a new process does.
     const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
-    const emulatorBackend = createEmulatorBackend({ localCache });
+    const emulatorBackend = createEmulatorBackend({ localCache }, this.queryLock);
     const backend: FaultyBackend = {
       ...emulatorBackend,
       requestFaults: [],
@@ -80,7 +82,7 @@ export class FaultyNetwork {
 
   private deliver(request: Request): Promise<unknown> {
     return this.serverMutex.runExclusive(async () => {
-      const response = await request();
+      const response = await this.queryLock.runWithoutNewQueries(request);
       this.answers.push(...((response as Partial<ChangesResponse>).results ?? []));
       return response;
     });

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+import { difference } from 'es-toolkit/array';
+
 import { listDoses } from '../../src/domain/doses/dose';
 import { getDoseKey } from '../../src/domain/doses/doseEntry';
 import { createHouseholdData, type HouseholdData, mergeDocuments } from '../../src/domain/householdData';
@@ -11,9 +13,9 @@ import type { Simulation } from './simulation';
 
 const REMINDER_WINDOW_DAYS = 14;
 
-/** JSON gives both sides plain objects of the same realm. */
-function serializeDocuments(documents: object[]): string[] {
-  return documents.map((document) => JSON.stringify(document)).sort();
+function listDifferences(documents: object[], otherDocuments: object[]): string[] {
+  const serialize = (document: object): string => JSON.stringify(document);
+  return difference(documents.map(serialize), otherDocuments.map(serialize));
 }
 
 function listPhoneDocuments(data: HouseholdData): object[] {
@@ -52,7 +54,12 @@ export async function assertPhoneMatchesServer(phone: SimulatedPhone, server: Se
   await client.loadHistory({ startDate: addDays(today, -2), endDate: addDays(today, 2) });
   const { data } = phone.state;
   assert.ok(data, `${user.displayName} has no data`);
-  assert.deepEqual(serializeDocuments(listPhoneDocuments(data)), serializeDocuments(Object.values(server).flat()));
+  const [phoneDocuments, serverDocuments] = [listPhoneDocuments(data), Object.values(server).flat()];
+  const differences = [
+    ...listDifferences(phoneDocuments, serverDocuments).map((text) => `only on the phone: ${text}`),
+    ...listDifferences(serverDocuments, phoneDocuments).map((text) => `only on the server: ${text}`),
+  ];
+  assert.equal(differences.length, 0, `${user.displayName} differs from the server\n${differences.join('\n')}`);
 }
 
 /** No logged dose has a notification, and every other future dose before the end of the window has its reminder. */

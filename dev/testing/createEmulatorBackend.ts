@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { Mutex } from 'async-mutex';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import {
@@ -13,22 +12,22 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import type { Backend } from '../../src/data/backend/backend';
 import { createFirebaseBackend } from '../../src/data/backend/firebaseBackend';
-import type { Unsubscribe } from '../../src/data/dependencies';
 import { getStackAddresses } from '../stack/stackAddresses';
+import { EmulatorListeners, QueryLock } from './emulatorListeners';
 
 export interface EmulatorBackend extends Backend {
   /** Going online opens no connection: that is the client's job when the network returns. */
   setOnline(isOnline: boolean): Promise<void>;
+  /** Resolves when the server has answered every listener, so that none can miss the next commit. */
+  waitForListeners(): Promise<void>;
   dispose(): Promise<void>;
 }
 
-interface Listener {
-  subscribe(): Unsubscribe;
-  unsubscribe: Unsubscribe | null;
-}
-
 /** The production backend on a Firebase app of its own, with a switch for the network. */
-export function createEmulatorBackend(firestoreSettings: FirestoreSettings = {}): EmulatorBackend {
+export function createEmulatorBackend(
+  firestoreSettings: FirestoreSettings = {},
+  queryLock = new QueryLock(),
+): EmulatorBackend {
   const { host, ports, projectId } = getStackAddresses();
   const app = initializeApp({ apiKey: 'emulator', projectId }, randomUUID());
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });
@@ -39,47 +38,24 @@ export function createEmulatorBackend(firestoreSettings: FirestoreSettings = {})
   connectFunctionsEmulator(functions, host, ports.functions);
 
   const backend = createFirebaseBackend({ auth, firestore, functions });
-  const streamMutex = new Mutex();
-  const listeners = new Set<Listener>();
   let isOnline = true;
-
-  /**
-   * The emulator keeps the targets of a closed gRPC stream, and later fails commits that try to notify them. So the
-   * listeners are removed for the duration of anything that closes the stream.
-   */
-  function runWithoutListeners(closeStream: () => Promise<void>): Promise<void> {
-    return streamMutex.runExclusive(async () => {
-      for (const listener of listeners) {
-        listener.unsubscribe?.();
-        listener.unsubscribe = null;
-      }
-      await closeStream().finally(() => {
-        for (const listener of listeners) listener.unsubscribe ??= listener.subscribe();
-      });
-    });
-  }
+  const listeners = new EmulatorListeners(backend, queryLock, () => isOnline);
 
   return {
     ...backend,
     call: (name, request) => (isOnline ? backend.call(name, request) : Promise.reject(new Error('isOnline is false'))),
-    listen(...parameters) {
-      const subscribe = (): Unsubscribe => backend.listen(...parameters);
-      const listener: Listener = { subscribe, unsubscribe: subscribe() };
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-        listener.unsubscribe?.();
-      };
-    },
-    reconnect: () => runWithoutListeners(async () => (isOnline ? backend.reconnect() : undefined)),
-    signOut: () => runWithoutListeners(() => backend.signOut()),
+    fetch: (query) => queryLock.runExclusive(() => backend.fetch(query)),
+    listen: (...parameters) => listeners.listen(...parameters),
+    reconnect: () => listeners.runDetached(async () => (isOnline ? backend.reconnect() : undefined)),
+    signOut: () => listeners.runDetached(() => backend.signOut()),
+    waitForListeners: () => listeners.waitUntilAttached(),
     async setOnline(value) {
       isOnline = value;
-      if (!isOnline) await runWithoutListeners(() => disableNetwork(firestore));
+      if (!isOnline) await listeners.runDetached(() => disableNetwork(firestore));
     },
     dispose() {
       isOnline = false;
-      return streamMutex.runExclusive(() => deleteApp(app));
+      return listeners.runDetached(() => deleteApp(app));
     },
   };
 }

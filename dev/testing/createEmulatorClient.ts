@@ -26,6 +26,7 @@ export async function createEmulatorClient(
   const client = await startTestClient({ ...createTestDependencies(backend, options), backend });
   await signInTestClient(client, user);
   await waitUntil(() => client.store.getState().isFirstSyncComplete);
+  await backend.waitForListeners();
   return client;
 }
 

@@ -70,6 +70,7 @@ function waitUntilSent(client: EmulatorClient) {
 async function goOnlineAndSend(client: EmulatorClient) {
   await setClientOnline(client, true);
   await waitUntilSent(client);
+  await client.dependencies.backend.waitForListeners();
 }
 
 afterEach(stopTestClients);
