@@ -99,10 +99,8 @@ test(
     expect(await listAccessibilityViolations(phone)).toEqual([]);
 
     await page.getByRole('button', { name: /^Details: Insulin.*7:00 PM.*Missed$/ }).click();
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: /^Given/ })
-      .click();
+    await pressButtons(phone, 'Save');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(getDayButton(oldestDate)).toHaveAccessibleName(/All given/);
 
     const receipt = formatFakeReceipt({ purchaseId: owner.id, tier: 'care', validUntil: Date.now() + DAY_MS });
