@@ -98,5 +98,5 @@ test('a travelling member is reminded at the pinned home time @household-time-zo
   await getDoseButton(ben, 'Given', 'Insulin for Miso at 7:00 PM').click();
   await pressButtons(ana, 'Back');
   await ana.openTab('Today');
-  await expect(getVisibleText(ana, /Given by Ben at 7:00\sPM/).first()).toBeVisible();
+  await expect(getVisibleText(ana, /Given by Ben at\s7:00\sPM/).first()).toBeVisible();
 });
