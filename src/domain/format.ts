@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { DecimalSeparator } from './parseDecimal';
 import { getLocalDate, getLocalTime, getWallClockMs, type LocalDate, type LocalTime, MINUTE_MS } from './time';

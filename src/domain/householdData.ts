@@ -1,5 +1,6 @@
-import { groupBy } from 'es-toolkit/array';
-import { mapValues, omitBy } from 'es-toolkit/object';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omitBy } from 'es-toolkit/object/omitBy';
 
 import type { DoseEntry } from './doses/doseEntry';
 import { isLive, type SyncedDocument } from './fields';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { applyChange } from '../../domain/changes/applyChange';
 import { type Change, type ChangeDraft, changeSchema } from '../../domain/changes/change';

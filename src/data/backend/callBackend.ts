@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { z } from 'zod';
 
 import { type CallableName, type CallableRequest, refusalDetailsSchema } from '../../domain/api';

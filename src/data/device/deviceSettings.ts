@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
 import { isValidTimeZone } from '../../domain/time';

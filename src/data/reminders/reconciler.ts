@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { createFormatter } from '../../domain/format';
 import { getScheduleTimeZone } from '../../domain/household';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { getScheduleTimeZone, type User } from '../../domain/household';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type User, userSchema } from '../../domain/household';

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { groupBy, keyBy } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 
 import type { DocumentSet } from '../../domain/householdData';

@@ -1,6 +1,9 @@
-import { union, uniq, without } from 'es-toolkit/array';
-import { mapValues, pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { listGivenEntries, type DoseEntry } from '../../domain/doses/doseEntry';

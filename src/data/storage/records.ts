@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../dependencies';

@@ -1,4 +1,5 @@
-import { minBy, takeWhile } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import type { Change } from '../../domain/changes/change';
 import { getDoseKey } from '../../domain/doses/doseEntry';

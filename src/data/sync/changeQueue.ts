@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import type { Change } from '../../domain/changes/change';
 import type { Month } from '../../domain/time';

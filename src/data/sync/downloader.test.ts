@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { generateHousehold } from '../../../dev/seed/generateHousehold';
 import { toDocumentSet } from '../../../dev/seed/toDocumentSet';

@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import { getMonth, type LocalDate, type Month } from '../../domain/time';
 import type { Backend } from '../backend/backend';

@@ -1,5 +1,6 @@
-import { difference, union } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { pick } from 'es-toolkit/object/pick';
 
 import { listLaunchMonths } from '../../domain/doses/today';
 import { isLive, type SyncedDocument } from '../../domain/fields';

@@ -1,5 +1,6 @@
-import { union, without } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
 import { addDays, getMonth, listMonths, type LocalDate, type Month } from '../../domain/time';

@@ -1,4 +1,4 @@
-import { range as createRange } from 'es-toolkit/math';
+import { range as createRange } from 'es-toolkit/math/range';
 
 import type { Formatter } from '../format';
 import { formatSeconds, LEVEL_LABELS } from '../metrics/metricText';

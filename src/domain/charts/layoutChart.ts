@@ -1,5 +1,5 @@
-import { minBy } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Formatter } from '../format';
 import { getTimeSpan, type MetricSeries, type SeriesPoint } from '../metrics/series';

@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
-import { meanBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import type { MetricSeries } from '../metrics/series';
 import { countDaysBetween } from '../time';

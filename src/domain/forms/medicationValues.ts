@@ -1,5 +1,6 @@
-import { maxBy, windowed } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { windowed } from 'es-toolkit/array/windowed';
+import { range } from 'es-toolkit/math/range';
 
 import { getCurrentSchedule, type Medication, type MedicationForm } from '../medications/medication';
 import type { Dosing, Repeat, Schedule, TaperPhase } from '../medications/schedule';

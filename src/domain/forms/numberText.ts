@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { LIMITS } from '../fields';
 import { type DecimalSeparator, parseDecimal } from '../parseDecimal';

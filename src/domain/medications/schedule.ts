@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 
 import {

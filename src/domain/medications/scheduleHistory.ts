@@ -1,4 +1,4 @@
-import { takeRightWhile } from 'es-toolkit/array';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 
 import type { Formatter } from '../format';
 import type { LocalDate } from '../time';

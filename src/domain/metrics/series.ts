@@ -1,5 +1,6 @@
-import { groupBy } from 'es-toolkit/array';
-import { round, sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { addDays, countDaysBetween, type DateRange, getInstantMs, getLocalDate, type LocalDate } from '../time';
 import type { Metric, MetricType, MetricUnit } from './metric';

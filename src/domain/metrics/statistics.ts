@@ -1,5 +1,8 @@
-import { maxBy, minBy } from 'es-toolkit/array';
-import { meanBy, round, sumBy } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount, type Formatter } from '../format';
 import { countDaysBetween, DAY_MS, type LocalDate } from '../time';

@@ -1,5 +1,5 @@
-import { maxBy } from 'es-toolkit/array';
-import { round } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { round } from 'es-toolkit/math/round';
 
 import type { Pet } from '../pet';
 import { type Metric, type MetricType, type MetricUnit, MG_PER_DL_PER_MMOL_PER_L } from './metric';

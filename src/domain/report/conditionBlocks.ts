@@ -1,4 +1,6 @@
-import { difference, groupBy, partition } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import { formatCount, type Formatter } from '../format';
 import { describeCurveDose } from '../metrics/glucoseCurve';

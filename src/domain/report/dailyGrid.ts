@@ -1,4 +1,5 @@
-import { chunk, groupBy } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { type Dose, getDoseStatus } from '../doses/dose';
 import type { Formatter } from '../format';

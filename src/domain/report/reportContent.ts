@@ -1,4 +1,5 @@
-import { countBy, groupBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { type Dose, type DoseStatus, findLastGivenEntry, getDoseStatus, listDoses } from '../doses/dose';
 import { type DoseEntry, listDuplicateEntries } from '../doses/doseEntry';

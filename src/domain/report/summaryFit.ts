@@ -1,4 +1,6 @@
-import { clamp, round, sumBy } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getCurrentSchedule } from '../medications/medication';
 import type { MedicationChange } from './medicationChanges';

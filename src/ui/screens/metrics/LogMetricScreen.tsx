@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 

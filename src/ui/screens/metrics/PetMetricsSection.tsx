@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';

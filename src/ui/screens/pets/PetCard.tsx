@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import Clock from 'lucide-react-native/icons/clock';
 import Pill from 'lucide-react-native/icons/pill';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { formatCount } from '../../../domain/format';
 import type { Tier } from '../../../domain/household';

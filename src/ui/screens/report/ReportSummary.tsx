@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 

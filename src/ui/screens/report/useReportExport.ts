@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { useRef, useState } from 'react';
 
 import { buildReport } from '../../../domain/report/buildReport';

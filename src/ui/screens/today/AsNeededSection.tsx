@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import type { Dose } from '../../../domain/doses/dose';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';

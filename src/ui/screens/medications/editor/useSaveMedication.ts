@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { ActionResult } from '../../../../data/appClient';
 import { getMedicationEdit } from '../../../../domain/forms/medicationEdit';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { compact } from 'es-toolkit/array/compact';
+import { pick } from 'es-toolkit/object/pick';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Notice } from '../../../../data/appState';
