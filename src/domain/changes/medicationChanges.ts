@@ -1,9 +1,12 @@
 import { LIMITS } from '../fields';
-import { findLiveDocument, getPlanUsage } from '../householdData';
+import { findLiveDocument, getPlanUsage, type HouseholdData, listMembers } from '../householdData';
 import {
   appendScheduleVersion,
+  type EffectiveFrom,
   getCurrentSchedule,
+  getEffectiveFrom,
   getMedicationStatus,
+  isLaterOnWallClock,
   type Medication,
 } from '../medications/medication';
 import { scheduleSchema } from '../medications/schedule';
@@ -17,6 +20,15 @@ import { acceptChange, type ChangeContext, type ChangeOutcome, createDocumentFie
 export function finalizeMedication({ plan }: ChangeContext, medication: Medication, changeId: string): Medication {
   const recentChangeIds = [...medication.recentChangeIds, changeId].slice(-LIMITS.changesPerBatch);
   return updateRefillAlert({ ...medication, recentChangeIds }, plan);
+}
+
+/**
+ * Returns when an edit takes effect. In a shared household that is never later than the home zone's wall clock, because
+ * the members at home would otherwise keep the old amount until their clocks reach the editor's.
+ */
+export function resolveEffectiveFrom(data: HouseholdData, editorFrom: EffectiveFrom): EffectiveFrom {
+  const homeFrom = getEffectiveFrom(editorFrom.instantMs, data.household.timeZone);
+  return listMembers(data).length > 1 && isLaterOnWallClock(editorFrom, homeFrom) ? homeFrom : editorFrom;
 }
 
 /** Any write that makes a medication active is checked like adding one. */
@@ -62,7 +74,7 @@ export function updateMedication(context: ChangeContext, change: ChangeOfType<'u
   if (Object.keys(change.schedule).length > 0) {
     const { data: schedule } = scheduleSchema.safeParse({ ...getCurrentSchedule(stored), ...change.schedule });
     if (!schedule) return refuseChange('invalidSchedule');
-    const newVersion = { effectiveFrom: change.effectiveFrom, schedule };
+    const newVersion = { effectiveFrom: resolveEffectiveFrom(context.data, change.effectiveFrom), schedule };
     medication.scheduleVersions = appendScheduleVersion(stored.scheduleVersions, newVersion, context.nowMs);
     // Stopping an active medication is never refused.
     const isStop = getCurrentSchedule(stored).active && !schedule.active;

@@ -1,12 +1,14 @@
-import { commitLog, commitScheduleEdit, getDose } from '../../../dev/testing/doseFixtures';
+import { commitDraft, commitLog, commitScheduleEdit, getDose } from '../../../dev/testing/doseFixtures';
 import {
   buildDoseTimes,
   buildHouseholdData,
   buildMedication,
+  buildMembership,
   parseInstant,
   TIME_ZONE,
 } from '../../../dev/testing/fixtures';
 import type { HouseholdData } from '../householdData';
+import { getEffectiveFrom } from '../medications/medication';
 import type { Schedule, TaperPhase } from '../medications/schedule';
 import { listDoses } from './dose';
 
@@ -170,6 +172,31 @@ describe('edits', () => {
       '2027-03-04',
       '2027-03-08',
       '2027-03-11',
+    ]);
+  });
+});
+
+describe('an edit from a zone that is ahead of home', () => {
+  /** 22:00 on 8 March at home is 12:00 on 9 March in Tokyo. */
+  function commitEditFromTokyo(data: HouseholdData, schedule: Partial<Schedule>) {
+    const effectiveFrom = getEffectiveFrom(parseInstant('2027-03-08 22:00'), 'Asia/Tokyo');
+    const edit = { medicationId: 'medication-1', fields: {}, schedule, effectiveFrom };
+    return commitDraft(data, { ...edit, type: 'updateMedication' }, '2027-03-08 22:00');
+  }
+
+  it.each([
+    [{ doseAmount: 1 }, ['1 at 07:00']],
+    [{ active: false }, []],
+  ])('applies %j to the next dose at home', (schedule, expectedDoses) => {
+    expect(describeDay(commitEditFromTokyo(buildData(), schedule), '2027-03-09')).toEqual(expectedDoses);
+  });
+
+  it("keeps the editor's missed dose when the household has no other member", () => {
+    const data = buildHouseholdData({ memberships: [buildMembership()] });
+
+    expect(describeDay(commitEditFromTokyo(data, { doseAmount: 1 }), '2027-03-09')).toEqual([
+      '2 at 07:00',
+      '1 at 19:00',
     ]);
   });
 });

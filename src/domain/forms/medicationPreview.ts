@@ -1,3 +1,4 @@
+import { resolveEffectiveFrom } from '../changes/medicationChanges';
 import type { ScheduledSlot } from '../doses/slots';
 import { listUpcomingSlots } from '../doses/upcomingSlots';
 import { appendScheduleVersion, getCurrentSchedule, getEffectiveFrom } from '../medications/medication';
@@ -29,7 +30,8 @@ export function getMedicationPreview(values: MedicationValues, context: PreviewC
   const schedule = stored
     ? { ...getCurrentSchedule(stored), ...getMedicationEdit(values, { ...context, initialMedication }).schedule }
     : parsed.schedule;
-  const newVersion = { effectiveFrom: getEffectiveFrom(nowMs, timeZone), schedule };
+  const editorFrom = getEffectiveFrom(nowMs, timeZone);
+  const newVersion = { effectiveFrom: stored ? resolveEffectiveFrom(data, editorFrom) : editorFrom, schedule };
   const scheduleVersions = appendScheduleVersion(stored?.scheduleVersions ?? [], newVersion, nowMs);
   const medication = { id: stored?.id ?? 'preview', scheduleVersions };
   return { schedule, nextSlots: listUpcomingSlots(data, medication, nowMs, timeZone, PREVIEW_SLOT_COUNT) };

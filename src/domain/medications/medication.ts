@@ -75,7 +75,7 @@ export function getMedicationStatus(medication: Medication, today: LocalDate): M
   return lastDate !== null && lastDate < today ? 'ended' : 'active';
 }
 
-function isLaterOnWallClock(first: EffectiveFrom, second: EffectiveFrom): boolean {
+export function isLaterOnWallClock(first: EffectiveFrom, second: EffectiveFrom): boolean {
   return `${first.date}T${first.time}` > `${second.date}T${second.time}`;
 }
 
