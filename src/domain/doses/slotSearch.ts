@@ -12,8 +12,8 @@ export function* iterateSlots(
   timeZone: string,
 ): Generator<ScheduledSlot> {
   const schedule = getCurrentSchedule(medication);
-  const hasFutureSlots = schedule.active && schedule.repeat !== 'asNeeded';
-  const lastDate = hasFutureSlots ? getLastDate(schedule) : startDate;
+  if (!schedule.active || schedule.repeat === 'asNeeded') return;
+  const lastDate = getLastDate(schedule);
   for (let dayIndex = 0; dayIndex < SEARCH_LIMIT_DAYS; dayIndex += 1) {
     const date = addDays(startDate, dayIndex);
     if (dayIndex > 0 && lastDate !== null && date > lastDate) return;

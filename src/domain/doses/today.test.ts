@@ -87,6 +87,12 @@ describe('carried-over doses', () => {
     expect(listCarriedOverDates(monthlyData, '2027-02-10 09:00')).toEqual([]);
   });
 
+  it('drops an overdue dose once the next one is given early', () => {
+    const data = commitLog(monthlyData, getDose(monthlyData, '2027-02-10 09:00'), '2027-02-10 07:30');
+
+    expect(listCarriedOverDates(data, '2027-02-10 07:30')).toEqual([]);
+  });
+
   it('omits the overdue dose of a stopped medication', () => {
     expect(
       listCarriedOverDates(commitScheduleEdit(monthlyData, '2027-01-12 12:00', { active: false }), '2027-01-13 12:00'),

@@ -1,10 +1,10 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 
 import { type HouseholdData, listMedications } from '../householdData';
 import { getCurrentSchedule, type Medication } from '../medications/medication';
 import { addDays, getLocalDate, getMonth, HOUR_MS, listMonths, type LocalDate, type Month } from '../time';
-import { type Dose, findDose, getDoseStatus, listDosesOnDate } from './dose';
-import { listSlots, type ScheduledSlot } from './slots';
+import { type Dose, findDose, getDoseStatus, getLoggedAction, listDosesOnDate } from './dose';
+import type { ScheduledSlot } from './slots';
 import { findPreviousSlot } from './slotSearch';
 
 /** Given on a dose that is further ahead than this asks first. */
@@ -51,7 +51,10 @@ function findCarryOverSlot(medication: Medication, today: LocalDate, timeZone: s
   return isYesterdayEvening || slot.intervalDays >= OVERDUE_MIN_INTERVAL_DAYS ? slot : null;
 }
 
-/** A dose that is logged today stays, so that its row does not vanish under the finger and other members see it. */
+/**
+ * An unlogged dose stays until the next one is due or given. A dose that is logged today stays all day, so that the tap
+ * does not remove its row and other members see it.
+ */
 function findCarriedOverDose(
   data: HouseholdData,
   medication: Medication,
@@ -66,8 +69,10 @@ function findCarriedOverDose(
   if (dose.entries.length > 0) {
     return dose.entries.some(({ serverReceivedAt }) => getLocalDate(serverReceivedAt, timeZone) >= today) ? dose : null;
   }
-  const isNextDoseDue = listSlots(medication, today, timeZone).some(({ scheduledAt }) => scheduledAt <= nowMs);
-  return isNextDoseDue ? null : dose;
+  const isSuperseded = listDosesOnDate(data, today, timeZone, { medicationId: medication.id }).some(
+    ({ scheduledAt, entries }) => scheduledAt <= nowMs || getLoggedAction(entries) === 'given',
+  );
+  return isSuperseded ? null : dose;
 }
 
 export function getTodayView(data: HouseholdData, nowMs: number, timeZone: string): TodayView {

@@ -101,6 +101,17 @@ describe('the reminder window', () => {
     expect(listSummaries(schedule)[0]).toBe('03-09 00:15 followUp');
   });
 
+  it("has no follow-up of yesterday's last dose once the medication is stopped", () => {
+    const data = commitScheduleEdit(buildData({ times: buildDoseTimes('23:45') }), '2027-03-09 00:05', {
+      active: false,
+    });
+
+    const schedule = computeSchedule(data, '2027-03-09 00:05');
+
+    expect(schedule.upcoming).toEqual([]);
+    expect(schedule.elapsedTimeById.size).toBe(0);
+  });
+
   it.each([
     ['2027-03-14', '02:30', '2027-03-14T07:30:00Z', '2 units at 03:30'],
     ['2027-11-07', '01:30', '2027-11-07T05:30:00Z', '2 units at 01:30'],

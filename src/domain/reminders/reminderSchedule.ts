@@ -1,6 +1,7 @@
 import { type Dose, getDoseSlot, listDosesOnDate } from '../doses/dose';
 import { listNextSlots } from '../doses/slotSearch';
 import { listMedications } from '../householdData';
+import { getCurrentSchedule } from '../medications/medication';
 import { addDays, getInstantMs, getLocalDate, HOUR_MS, listDates, type LocalDate, MINUTE_MS } from '../time';
 import { SCHEDULE_ID_PREFIX, type ScheduledNotification } from './notification';
 import { type DoseNotificationKind, getReminderText, type TextContext } from './reminderText';
@@ -67,11 +68,14 @@ function collectOccurrences(
   const { data, formatter, nowMs } = input;
   const occurrences: Occurrence[] = [];
   const timings: TimingByDoseKey = {};
+  const stoppedIds = listMedications(data)
+    .filter((medication) => !getCurrentSchedule(medication).active)
+    .map(({ id }) => id);
   let upcomingReminderCount = 0;
   for (const date of listWindowDates(input, today)) {
     if (upcomingReminderCount > capacity) break;
     for (const dose of listDosesOnDate(data, date, formatter.timeZone)) {
-      if (dose.isAsNeeded) continue;
+      if (dose.isAsNeeded || stoppedIds.includes(dose.medicationId)) continue;
       if (isDoseSilenced(data, dose, input.pushes[dose.key], input.pendingChangeIds)) {
         timings[dose.key] = null;
         continue;
