@@ -15,12 +15,16 @@ const envelopeSchema = z.object({
   deviceId: idSchema,
 });
 
-/** The new entry's `logId` is the `changeId`. `answer` is set when the user chose "I gave it too". */
+/** Set when the author knew of another entry: `givenAfterSkip` for "I gave it", `givenToo` for "I gave it too". */
+const logAnswerSchema = z.enum([...conflictAnswerSchema.options, 'givenAfterSkip']);
+export type LogAnswer = z.infer<typeof logAnswerSchema>;
+
+/** The new entry's `logId` is the `changeId`. */
 export const logDoseChangeSchema = envelopeSchema.extend({
   type: z.literal('logDose'),
   ...doseSlotSchema.shape,
   ...doseReportSchema.shape,
-  answer: conflictAnswerSchema.nullable(),
+  answer: logAnswerSchema.nullable(),
 });
 
 /** Every edit of household data that works offline. */

@@ -161,13 +161,25 @@ describe('conflicts', () => {
     const skippedData = logMorningDose(buildData(), OWNER_ID, { action: 'skipped' });
     const givenData = commitDraft(
       skippedData,
-      { ...buildLogDraft(getMorningDose(skippedData)), answer: 'givenToo' },
+      { ...buildLogDraft(getMorningDose(skippedData)), answer: 'givenAfterSkip' },
       NOON,
       MEMBER_ID,
     );
 
     const data = correctMorningDose(givenData, OWNER_ID, { action: 'given' });
 
+    expect(getEntry(data, MEMBER_ID).answer).toBeNull();
+    expect(getStock(data)).toBe(9);
+  });
+
+  it('does not take a Given after a Skip as a second dose when that Skip was corrected first', () => {
+    const givenData = logMorningDose(buildData(), OWNER_ID);
+    const draft = { ...buildLogDraft(getMorningDose(givenData)), answer: 'givenAfterSkip' as const };
+    const change = buildChange(draft, parseInstant(NOON));
+
+    const data = commitChange(givenData, change, MEMBER_ID);
+
+    expect(applyChange(givenData, change, MEMBER_ID, change.createdAt).status).toBe('conflict');
     expect(getEntry(data, MEMBER_ID).answer).toBeNull();
     expect(getStock(data)).toBe(9);
   });
@@ -218,6 +230,16 @@ describe('undo and corrections', () => {
     );
   });
 
+  it.each([
+    [1, 30],
+    [2.5, 29.5],
+  ])('deducts only the increase from a later refill when a dose of 2 is corrected to %d', (amount, expectedStock) => {
+    const refill = { type: 'refillMedication', medicationId: 'medication-1', quantity: 30 } as const;
+    const refilledData = commitDraft(logMorningDose(buildData(0, 2), OWNER_ID), refill, NOON);
+
+    expect(getStock(correctMorningDose(refilledData, OWNER_ID, { amount }))).toBe(expectedStock);
+  });
+
   it('restores the stock when Given is corrected to Skip', () => {
     expect(getStock(correctMorningDose(logMorningDose(buildData(), OWNER_ID), OWNER_ID, { action: 'skipped' }))).toBe(
       10,
@@ -238,7 +260,7 @@ describe('undo and corrections', () => {
     (type) => {
       const data = logMorningDose(buildData(), MEMBER_ID);
       const draft = { ...getEntry(data, MEMBER_ID), type, answer: 'sameDose' } as ChangeDraft;
-    const change = buildChange(draft, parseInstant(NOON));
+      const change = buildChange(draft, parseInstant(NOON));
 
       expect(applyChange(data, change, OWNER_ID, change.createdAt)).toEqual({ status: 'refused', reason: 'notAuthor' });
     },

@@ -56,6 +56,7 @@ function logDose(context: DoseContext, change: ChangeOfType<'logDose'>, logId: s
   const [storedLog] = entries;
   if (storedLog && change.action === 'skipped') return { status: 'conflict', storedLog, writes: {} };
 
+  const isGiven = getLoggedAction(entries) === 'given';
   const id = storedLog ? `${baseSlotId}_conflict_${logId}` : getLogDocumentId(context, change);
   const entry: DoseEntry = {
     ...createDocumentFields(context, id),
@@ -70,12 +71,12 @@ function logDose(context: DoseContext, change: ChangeOfType<'logDose'>, logId: s
     deviceId: change.deviceId,
     serverReceivedAt: nowMs,
     stockDeducted: 0,
-    // "I gave it" after a Skip does not confirm a second dose if that Skip is later corrected to Given.
-    answer: getLoggedAction(entries) === 'given' ? change.answer : null,
+    // Only an author who knew of a Given has said whether this is a second dose.
+    answer: isGiven && change.answer !== 'givenAfterSkip' ? change.answer : null,
   };
   const writes = getDoseWrites(context, [...entries, entry]);
-  // With an answer, the author already knew of the first log.
-  return storedLog && change.answer === null ? { status: 'conflict', storedLog, writes } : acceptChange(writes);
+  const isKnownToAuthor = (isGiven ? entry.answer : change.answer) !== null;
+  return storedLog && !isKnownToAuthor ? { status: 'conflict', storedLog, writes } : acceptChange(writes);
 }
 
 /** When the winning log is undone, the next entry moves into its document, so a dose that was given never reopens. */

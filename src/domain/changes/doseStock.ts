@@ -15,7 +15,8 @@ function getStockUsed(entries: DoseEntry[], logId: string): number {
 
 /**
  * Makes the stock follow a change to the ordered entries of one dose. An entry whose use has changed returns what it
- * had actually deducted, then deducts its new use, as far as the stock allows.
+ * had actually deducted, then deducts its new use, as far as the stock allows. A part that the stock did not cover at
+ * the time is never taken from a later refill.
  */
 export function updateDoseStock(
   stockCount: number | null,
@@ -30,7 +31,10 @@ export function updateDoseStock(
     .reduce((stock, { stockDeducted }) => addStock(stock, stockDeducted), stockCount ?? 0);
   const entries = entriesAfter.map((entry) => {
     if (!hasChangedUse(entry)) return entry;
-    const stockDeducted = stockCount === null ? 0 : Math.min(remainingStock, getStockUsed(entriesAfter, entry.logId));
+    const stockUsed = getStockUsed(entriesAfter, entry.logId);
+    const addedUse = Math.max(0, stockUsed - getStockUsed(entriesBefore, entry.logId));
+    const stockDeducted =
+      stockCount === null ? 0 : Math.min(remainingStock, stockUsed, roundQuantity(entry.stockDeducted + addedUse));
     remainingStock = addStock(remainingStock, -stockDeducted);
     return { ...entry, stockDeducted };
   });
