@@ -18,6 +18,12 @@ it('formats a date without shifting it into the zone', () => {
   expect(formatter.formatDate('2027-03-01', 'medium')).toBe('Mar 1, 2027');
 });
 
+it('uses the Gregorian calendar in a locale that has another one', () => {
+  const thaiFormatter = createFormatter({ ...LOCALE, languageTag: 'th-TH' }, TIME_ZONE);
+
+  expect(thaiFormatter.formatDate('2027-03-01', 'monthAndYear')).toContain('2027');
+});
+
 it('formats a number with the decimal separator of the locale and no grouping', () => {
   expect(createFormatter({ ...LOCALE, decimalSeparator: ',' }, TIME_ZONE).formatNumber(1000.5)).toBe('1000,5');
 });

@@ -52,7 +52,7 @@ export interface Formatter {
 /** Formats wall-clock values in UTC, so no result depends on the engine's cached zone. Results are memoized. */
 export function createFormatter(locale: LocaleSettings, timeZone: string): Formatter {
   const createWallClockFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-    new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' });
+    new Intl.DateTimeFormat(locale.languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
   const timeFormat = createWallClockFormat(
     locale.uses24HourClock
       ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS, syncedDocumentSchema } from './fields';
-import { HOUR_MS } from './time';
+import { HOUR_MS, isValidTimeZone } from './time';
 
 export const tierSchema = z.enum(['free', 'pro', 'care']);
 export type Tier = z.infer<typeof tierSchema>;
@@ -92,5 +92,5 @@ export function isInviteOpen(invite: Invite, nowMs: number): boolean {
 
 /** Returns the zone in which this phone computes slots and shows times. */
 export function getScheduleTimeZone(household: Household, deviceTimeZone: string): string {
-  return household.isTimeZonePinned ? household.timeZone : deviceTimeZone;
+  return household.isTimeZonePinned && isValidTimeZone(household.timeZone) ? household.timeZone : deviceTimeZone;
 }

@@ -31,8 +31,9 @@ function toUtcDate(instantMs: number): LocalDate {
   return new Date(instantMs).toISOString().slice(0, 10);
 }
 
+/** The home zone comes from another phone. Where an older time zone database lacks it, it counts as UTC. */
 function readOffsetMs(instantMs: number, timeZone: string): number {
-  return dayjs(instantMs).tz(timeZone).utcOffset() * MINUTE_MS;
+  return isValidTimeZone(timeZone) ? dayjs(instantMs).tz(timeZone).utcOffset() * MINUTE_MS : 0;
 }
 
 const midnightOffsetCache = new Map<string, number>();
@@ -119,9 +120,16 @@ export function listMonths({ startDate, endDate }: DateRange): Month[] {
   return Array.from({ length: monthCount }, (_, index) => getMonth(addMonths(startDate, index)));
 }
 
+const validTimeZoneCache = new Set<string>();
+
+/** Only valid names are cached, so requests cannot fill the server's memory. */
 export function isValidTimeZone(timeZone: string): boolean {
+  const cacheKey = timeZone.toLowerCase();
+  if (validTimeZoneCache.has(cacheKey)) return true;
   try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+    new Intl.DateTimeFormat('en-US', { timeZone }).format(0);
+    validTimeZoneCache.add(cacheKey);
+    return true;
   } catch {
     return false;
   }
