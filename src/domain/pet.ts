@@ -32,4 +32,3 @@ export const petSchema = syncedDocumentSchema.extend({
 });
 export type Pet = z.infer<typeof petSchema>;
 export type Species = Pet['species'];
-export type WeightUnit = Pet['weightUnit'];

@@ -49,7 +49,7 @@ export const PLANS: Record<Tier, Plan> = {
   },
 };
 
-export const PLAN_LIMITS = ['petLimit', 'medicationLimit', 'memberLimit'] as const;
+const PLAN_LIMITS = ['petLimit', 'medicationLimit', 'memberLimit'] as const;
 export type PlanLimit = (typeof PLAN_LIMITS)[number];
 
 export const PLAN_RESTRICTIONS = [

@@ -15,7 +15,7 @@ import {
   listGivenEntries,
   orderEntries,
 } from './doseEntry';
-import { listSlots, MISSED_AFTER_MS } from './slots';
+import { isMissedAt, listSlots } from './slots';
 
 export type DoseStatus = 'due' | 'given' | 'skipped' | 'missed';
 
@@ -56,7 +56,7 @@ export function getLoggedAction(entries: DoseEntry[]): DoseAction | null {
 
 /** A log takes precedence over the time, so a late log replaces `missed`. */
 export function getDoseStatus(dose: Dose, nowMs: number): DoseStatus {
-  return getLoggedAction(dose.entries) ?? (nowMs - dose.scheduledAt >= MISSED_AFTER_MS ? 'missed' : 'due');
+  return getLoggedAction(dose.entries) ?? (isMissedAt(dose.scheduledAt, nowMs) ? 'missed' : 'due');
 }
 
 export function listDoseEntries(data: HouseholdData, address: DoseAddress): DoseEntry[] {

@@ -4,7 +4,7 @@ import { getLocalDate } from '../time';
 import type { DoseEntry } from './doseEntry';
 
 /** `by Ana at 08:02`, with the date when it is not the dose's own, and `around` when the time is approximate. */
-export function describeAuthorAndTime(data: HouseholdData, entry: DoseEntry, formatter: Formatter): string {
+function describeAuthorAndTime(data: HouseholdData, entry: DoseEntry, formatter: Formatter): string {
   const actedDate = getLocalDate(entry.actedAt, formatter.timeZone);
   const dateText = actedDate === entry.date ? '' : ` on ${formatter.formatDate(actedDate, 'short')}`;
   const timeText = `${entry.isTimeApproximate ? 'around' : 'at'} ${formatter.formatTime(entry.actedAt)}`;

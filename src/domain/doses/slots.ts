@@ -17,6 +17,11 @@ type PlannedDose = Pick<
   'doseTimeId' | 'time' | 'doseAmount' | 'doseUnit' | 'unitsPerDose' | 'intervalDays'
 >;
 
+/** Returns whether a dose at `scheduledAt` is missed at `nowMs`, if it has no log. */
+export function isMissedAt(scheduledAt: number, nowMs: number): boolean {
+  return nowMs - scheduledAt >= MISSED_AFTER_MS;
+}
+
 export function getSlotId(medicationId: string, date: LocalDate, time: LocalTime): string {
   return `${medicationId}_${date.replaceAll('-', '')}_${time.replace(':', '')}`;
 }
@@ -43,7 +48,7 @@ function listPlannedDoses(schedule: Schedule, date: LocalDate): PlannedDose[] {
 function applySameDayEdit(doses: PlannedDose[], previousSchedule: Schedule, edit: ScheduleVersion): PlannedDose[] {
   const { date, time: editTime } = edit.effectiveFrom;
   const isMissed = ({ time }: PlannedDose): boolean =>
-    getWallClockMs(date, editTime) - getWallClockMs(date, time) >= MISSED_AFTER_MS;
+    isMissedAt(getWallClockMs(date, time), getWallClockMs(date, editTime));
   const editedDoses = listPlannedDoses(edit.schedule, date);
 
   const keptDoses = doses.flatMap((dose) => {

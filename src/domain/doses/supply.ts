@@ -3,9 +3,7 @@ import { getCurrentSchedule, type Medication } from '../medications/medication';
 import { getLastDate } from '../medications/schedule';
 import { addStock, roundQuantity } from '../medications/stock';
 import { countDaysBetween, getLocalDate } from '../time';
-import { listDoseEntries } from './dose';
-import { MISSED_AFTER_MS } from './slots';
-import { iterateSlots } from './slotSearch';
+import { iterateUpcomingSlots } from './upcomingSlots';
 
 export type Supply =
   /** No stock is tracked, or the medication is stopped. */
@@ -27,10 +25,9 @@ export function getSupply(data: HouseholdData, medication: Medication, nowMs: nu
 
   const today = getLocalDate(nowMs, timeZone);
   let remainingStock = medication.stockCount;
-  for (const slot of iterateSlots(medication, today, timeZone)) {
-    if (nowMs - slot.scheduledAt >= MISSED_AFTER_MS || listDoseEntries(data, slot).length > 0) continue;
+  for (const slot of iterateUpcomingSlots(data, medication, nowMs, timeZone)) {
     if (remainingStock < roundQuantity(slot.unitsPerDose)) {
-      return { kind: 'days', daysLeft: countDaysBetween(today, slot.date) };
+      return { kind: 'days', daysLeft: Math.max(0, countDaysBetween(today, slot.date)) };
     }
     remainingStock = addStock(remainingStock, -slot.unitsPerDose);
   }

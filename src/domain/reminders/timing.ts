@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { DoseSlot } from '../doses/doseEntry';
-import { MISSED_AFTER_MS } from '../doses/slots';
+import { isMissedAt } from '../doses/slots';
 import { MINUTE_MS } from '../time';
 
 export const FOLLOW_UP_DELAY_MS = 30 * MINUTE_MS;
@@ -58,7 +58,7 @@ export function getReminderTiming(
   }
   if (plannedAtMs > nowMs) return createTiming(slot, plannedAtMs);
 
-  const isReturning = previous !== undefined && nowMs - slot.scheduledAt < MISSED_AFTER_MS;
+  const isReturning = previous !== undefined && !isMissedAt(slot.scheduledAt, nowMs);
   return createTiming(slot, isReturning ? Math.max(slot.scheduledAt, nowMs + RETURN_DELAY_MS) : slot.scheduledAt);
 }
 
