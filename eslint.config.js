@@ -8,9 +8,9 @@ const LOCAL_TIME_METHODS =
 
 const DAYJS_IMPORTS = { group: ['dayjs', 'dayjs/*'], message: 'Use src/domain/time.ts.' };
 const PACKAGE_INDEX_IMPORTS = {
-  regex: '^(lucide-react-native|es-toolkit)$',
+  regex: '^(lucide-react-native|es-toolkit(/\\w+)?)$',
   allowTypeImports: true,
-  message: 'Import by subpath: Metro bundles every module of the package index.',
+  message: 'Import each icon or function by its own path: Metro bundles every module of an index.',
 };
 const PLATFORM_IMPORTS = {
   regex: '^(react|react-native|expo|firebase)($|[-/])',
@@ -81,6 +81,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['functions/src/**/*.ts'],
+    rules: restrictImports(DAYJS_IMPORTS),
   },
   {
     files: ['src/domain/**/*.ts'],
