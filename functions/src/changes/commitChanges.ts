@@ -37,9 +37,11 @@ function createResult({ changeId }: Change, outcome: ChangeOutcome): ChangeResul
   }
 }
 
-/** A conflict also returns the winning log, which the loser's phone may not have yet. */
-function getWinningLog(outcome: ChangeOutcome): DocumentSet {
-  return outcome.status === 'conflict' ? { doseLogs: [outcome.storedLog] } : {};
+/** A conflict also returns `storedLog` as a document, which the loser's phone may not have yet. */
+function getStoredLogDocuments(outcome: ChangeOutcome): DocumentSet {
+  if (outcome.status !== 'conflict') return {};
+  const { storedLog } = outcome;
+  return storedLog.kind === 'log' ? { doseLogs: [storedLog] } : { doseConflicts: [storedLog] };
 }
 
 async function fetchCurrentDocuments(householdId: string, markers: ProcessedChange[]): Promise<DocumentSet> {
@@ -80,7 +82,7 @@ export async function commitChanges(transaction: Transaction, batch: ChangeBatch
     }
 
     const result = createResult(change, outcome);
-    const changeDocuments = combineDocuments(getWinningLog(outcome), changeWrites);
+    const changeDocuments = combineDocuments(getStoredLogDocuments(outcome), changeWrites);
     const documentPaths = listDocuments(changeDocuments).map(({ path }) => path);
     const markerReference = getReference('processedChanges', getMarkerId(householdId, change.changeId));
     transaction.create(markerReference, { householdId, result, documentPaths, purgeAt });

@@ -5,11 +5,19 @@ import {
   type TestClient,
 } from '../../../dev/testing/createTestClient';
 import { commitLog, getDose } from '../../../dev/testing/doseFixtures';
-import { buildHouseholdData, buildMedication, MEMBER_ID, parseInstant } from '../../../dev/testing/fixtures';
+import {
+  buildDoseTimes,
+  buildHouseholdData,
+  buildMedication,
+  MEMBER_ID,
+  parseInstant,
+  TIME_ZONE,
+} from '../../../dev/testing/fixtures';
 import { deliverAt, listDelivered, listPendingOnDate } from '../../../dev/testing/reminderHelpers';
 import { listDoseEntries } from '../../domain/doses/dose';
 import { getDoseAddress } from '../../domain/doses/doseEntry';
 import type { HouseholdData } from '../../domain/householdData';
+import { getEffectiveFrom } from '../../domain/medications/medication';
 
 const DATE = '2027-03-08';
 const EVENING_NOTIFICATIONS = ['19:00 reminder', '19:30 followUp'];
@@ -183,6 +191,29 @@ describe('Snooze', () => {
 
     expect(await listPendingOnDate(client, DATE)).toEqual(['07:12 snooze', '07:30 followUp', ...EVENING_NOTIFICATIONS]);
     expect(await listDelivered(client)).toEqual([]);
+  });
+
+  it('survives an edit of another medication', async () => {
+    const medications = [
+      buildMedication({ id: 'medication-2', name: 'Gabapentin' }, { times: buildDoseTimes('12:00') }),
+      buildMedication(),
+    ];
+    const { client, clock, notifications, reminderId } = await createPhone(buildHouseholdData({ medications }));
+    await notifications.performAction(reminderId, 'snooze');
+
+    await client.submitChange({
+      type: 'updateMedication',
+      medicationId: 'medication-2',
+      fields: {},
+      schedule: { times: [{ doseTimeId: 't1200', time: '13:00' }] },
+      effectiveFrom: getEffectiveFrom(clock.getNowMs(), TIME_ZONE),
+    });
+
+    expect((await listPendingOnDate(client, DATE)).slice(0, 3)).toEqual([
+      '07:12 snooze',
+      '07:30 followUp',
+      '13:00 reminder',
+    ]);
   });
 
   it('is cancelled by a log', async () => {

@@ -1,5 +1,13 @@
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+
 import { listDoseEntries } from '../../domain/doses/dose';
-import { type DoseAction, type DoseEntry, type DoseSlot, getDoseKey } from '../../domain/doses/doseEntry';
+import {
+  type DoseAction,
+  type DoseEntry,
+  type DoseSlot,
+  findDecidingEntry,
+  getDoseKey,
+} from '../../domain/doses/doseEntry';
 import { snoozeTiming } from '../../domain/reminders/timing';
 import { MINUTE_MS } from '../../domain/time';
 import type { NotificationResponse } from './ports';
@@ -13,11 +21,11 @@ export function getActionChangeId({ request, action }: NotificationResponse): st
   return `${request.requestId}-${action}`;
 }
 
-/** Returns the dose's winning log, unless the action `changeId` wrote it. */
+/** Returns the deciding entry among those that precede the one that the action `changeId` wrote. */
 function findEarlierLog({ store }: ReminderClient, slot: DoseSlot, changeId: string): DoseEntry | null {
   const { data } = store.getState();
-  const [firstEntry] = data ? listDoseEntries(data, slot) : [];
-  return firstEntry && firstEntry.logId !== changeId ? firstEntry : null;
+  const entries = data ? listDoseEntries(data, slot) : [];
+  return findDecidingEntry(takeWhile(entries, ({ logId }) => logId !== changeId));
 }
 
 function markHandled(state: ReminderState, changeId: string, action: HandledAction): ReminderState {

@@ -128,6 +128,16 @@ describe('conflicts', () => {
     });
   });
 
+  it('returns the Given, not the Skip before it, to a third writer', () => {
+    const data = logMorningDose(logMorningDose(buildData(), OWNER_ID, { action: 'skipped' }), MEMBER_ID);
+    const change = buildChange(buildLogDraft(getMorningDose(data)), parseInstant(NOON));
+
+    expect(applyChange(data, change, OWNER_ID, change.createdAt)).toMatchObject({
+      status: 'conflict',
+      storedLog: { action: 'given', byUserId: MEMBER_ID },
+    });
+  });
+
   it('keeps a losing Given as a duplicate, without deducting stock', () => {
     expect(listDuplicateEntries(getMorningDose(twiceLoggedData).entries)).toMatchObject([{ byUserId: OWNER_ID }]);
     expect(getStock(twiceLoggedData)).toBe(9);

@@ -1,5 +1,5 @@
-import { getDoseSlot, getLoggedAction, listDoseEntries } from '../doses/dose';
-import { type DoseEntry, type DoseReport, isSameDose } from '../doses/doseEntry';
+import { getDoseSlot, listDoseEntries } from '../doses/dose';
+import { type DoseEntry, type DoseReport, findDecidingEntry, isSameDose } from '../doses/doseEntry';
 import { getSlotId } from '../doses/slots';
 import { isLive } from '../fields';
 import type { DocumentSet } from '../householdData';
@@ -53,10 +53,10 @@ function logDose(context: DoseContext, change: ChangeOfType<'logDose'>, logId: s
     return refuseChange('invalidRequest');
   if (dateEntries.some((entry) => entry.logId === logId)) return acceptChange();
 
-  const [storedLog] = entries;
+  const storedLog = findDecidingEntry(entries);
   if (storedLog && change.action === 'skipped') return { status: 'conflict', storedLog, writes: {} };
 
-  const isGiven = getLoggedAction(entries) === 'given';
+  const isGiven = storedLog?.action === 'given';
   const id = storedLog ? `${baseSlotId}_conflict_${logId}` : getLogDocumentId(context, change);
   const entry: DoseEntry = {
     ...createDocumentFields(context, id),

@@ -99,6 +99,11 @@ export function listGivenEntries(orderedEntries: DoseEntry[]): DoseEntry[] {
   return orderedEntries.filter(({ action }) => action === 'given');
 }
 
+/** Returns the entry that a later writer is told about: the first Given, and without one the winning log. */
+export function findDecidingEntry(orderedEntries: DoseEntry[]): DoseEntry | null {
+  return listGivenEntries(orderedEntries)[0] ?? orderedEntries[0] ?? null;
+}
+
 /** Returns the entries that each put medication into the pet: the first Given, and each confirmed second one. */
 export function listAdministeredEntries(orderedEntries: DoseEntry[]): DoseEntry[] {
   return listGivenEntries(orderedEntries).filter(({ answer }, index) => index === 0 || answer === 'givenToo');
