@@ -133,7 +133,8 @@ describe('verifyCode', () => {
     [5, 'tooManyAttempts'],
   ])('answers the right code after %i wrong ones with %s', async (wrongCount, expectedOutcome) => {
     const { wrongCode, verify } = await startSignIn();
-    for (const _ of range(wrongCount)) await expect(verify({ code: wrongCode })).rejects.toThrow('codeWrong');
+    for (let index = 0; index < wrongCount; index++)
+      await expect(verify({ code: wrongCode })).rejects.toThrow('codeWrong');
 
     expect(await getOutcome(verify())).toBe(expectedOutcome);
   });
@@ -153,6 +154,27 @@ describe('verifyCode', () => {
     );
   });
 
+  it('does not move a user with pets to another household, and keeps the code and the invite', async () => {
+    const inviteCode = await createInviteCode(await createTestHousehold());
+    const { owner, householdId } = await createTestHousehold({ members: [{}] });
+    const { verify } = await startSignIn(owner.email);
+
+    await expect(verify({ inviteCode })).rejects.toThrow('joinNeedsConfirmation');
+
+    expect((await verify()).user.householdId).toBe(householdId);
+    expect(await fetchStored('invites', inviteCode)).toMatchObject({ usedBy: null });
+  });
+
+  it('moves a user whose household is empty to the inviting one', async () => {
+    const home = await createTestHousehold();
+    const { owner } = await createTestHousehold({ members: [{}], pets: [] });
+    const { verify } = await startSignIn(owner.email);
+
+    const { user } = await verify({ inviteCode: await createInviteCode(home) });
+
+    expect(user.householdId).toBe(home.householdId);
+  });
+
   it("signs in a member who presents their own household's invite, and leaves it unused", async () => {
     const home = await createTestHousehold();
     const inviteCode = await createInviteCode(home);
@@ -167,7 +189,7 @@ describe('verifyCode', () => {
 describe('rate limits', () => {
   it('allow 5 codes an address in 15 minutes, and more in the next window', async () => {
     const keys = { codesPerEmail: generateEmail() };
-    for (const _ of range(5)) await consumeRateLimits(keys, HOUR_MS);
+    for (let index = 0; index < 5; index++) await consumeRateLimits(keys, HOUR_MS);
 
     await expect(consumeRateLimits(keys, HOUR_MS + 14 * MINUTE_MS)).rejects.toThrow('codesPerEmail');
     await expect(consumeRateLimits(keys, HOUR_MS + 15 * MINUTE_MS)).resolves.toBeUndefined();

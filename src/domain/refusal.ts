@@ -28,6 +28,7 @@ export const refusalReasonSchema = z.enum([
   'householdFull',
   'alreadyMember',
   'ownerHasMembers',
+  'joinNeedsConfirmation',
   'receiptInvalid',
   'receiptInUse',
 ]);

@@ -5,14 +5,15 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { type CallableResponses, REQUEST_SCHEMAS, type UserResponse } from '../../../src/domain/api';
 import type { User } from '../../../src/domain/household';
+import { listMembers, listPets, mergeDocuments } from '../../../src/domain/householdData';
 import { getCallerAddress } from '../callerAddress';
 import { buildQuery, fetchDocuments } from '../database/queries';
 import { isMemberOfInviteHousehold, lockInvite, redeemInvite } from '../households/invites';
-import { lockHousehold } from '../households/lockHousehold';
+import { fetchPlanUsageDocuments, lockHousehold } from '../households/lockHousehold';
 import { moveToOwnHousehold } from '../households/memberships';
 import { createUserResponse, readUser } from '../households/users';
 import { consumeRateLimits } from '../rateLimits';
-import { type IncomingRequest, validateRequest } from '../request';
+import { createRefusal, type IncomingRequest, validateRequest } from '../request';
 import { consumeSignInCode } from '../signIn/signInCodes';
 
 function createUser(email: string, householdId: string): User {
@@ -40,6 +41,16 @@ async function signIn(transaction: Transaction, email: string, timeZone: string)
   return createUserResponse(user, await lockHousehold(transaction, user.householdId));
 }
 
+/** Joining stops the reminders of the current household, and only `joinHousehold` is preceded by that warning. */
+async function assertHouseholdIsUnused(transaction: Transaction, user: User): Promise<void> {
+  const { id, data } = await lockHousehold(transaction, user.householdId);
+  const petCount = listPets(mergeDocuments(data, await fetchPlanUsageDocuments(id))).length;
+  const memberCount = listMembers(data).length;
+  if (petCount > 0 || memberCount > 1) {
+    throw createRefusal('joinNeedsConfirmation', `Household ${id} has ${petCount} pets and ${memberCount} members`);
+  }
+}
+
 async function signInWithInvite(transaction: Transaction, email: string, inviteCode: string): Promise<UserResponse> {
   const user = await findUser(transaction, email);
   const invite = await lockInvite(transaction, inviteCode);
@@ -47,6 +58,7 @@ async function signInWithInvite(transaction: Transaction, email: string, inviteC
   if (user && isMemberOfInviteHousehold(invite, user.id)) {
     return createUserResponse(user, await lockHousehold(transaction, user.householdId));
   }
+  if (user) await assertHouseholdIsUnused(transaction, user);
   return redeemInvite(transaction, invite, user ?? createUser(email, invite.household.id));
 }
 
