@@ -157,6 +157,10 @@ export function listMedications(data: HouseholdData, petId?: string): Medication
     .sort((first, second) => first.createdAt - second.createdAt);
 }
 
+export function listActiveMedications(data: HouseholdData, today: LocalDate, petId?: string): Medication[] {
+  return listMedications(data, petId).filter((medication) => getMedicationStatus(medication, today) === 'active');
+}
+
 /** Returns a pet's metrics in the loaded months, oldest first. */
 export function listMetrics(data: HouseholdData, petId: string): Metric[] {
   return Object.values(data.metricsByMonth)
@@ -167,12 +171,9 @@ export function listMetrics(data: HouseholdData, petId: string): Metric[] {
 /** Uses the home zone for "ended", so that the server and every phone count alike. */
 export function getPlanUsage(data: HouseholdData, nowMs: number): PlanUsage {
   const today = getLocalDate(nowMs, data.household.timeZone);
-  const activeMedications = listMedications(data).filter(
-    (medication) => getMedicationStatus(medication, today) === 'active',
-  );
   return {
     petCount: listPets(data).length,
-    activeMedicationCount: activeMedications.length,
+    activeMedicationCount: listActiveMedications(data, today).length,
     memberCount: listMembers(data).length,
   };
 }

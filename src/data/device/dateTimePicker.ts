@@ -2,12 +2,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import { getLocalDate, getLocalTime, getWallClockMs } from '../../domain/time';
+import { getInstantMs, getLocalDate, getLocalTime } from '../../domain/time';
 import type { DatePickerRequest, DateTimePicker } from '../dependencies';
 import { deviceSettings } from './deviceSettings';
 
-/** The pickers run in UTC, where every wall-clock time exists and no cached device zone applies. */
-const PICKER_TIME_ZONE = 'UTC';
 const TIME_PICKER_DATE = '2000-01-01';
 
 /** `value` is a `LocalDate` or a `LocalTime`, according to `mode`. */
@@ -32,16 +30,22 @@ interface NativePickerProps {
 /** The picker that `PickerHost` shows, on a system that has no imperative dialog. */
 export const openPickerStore = createStore<OpenPicker | null>(() => null);
 
+/**
+ * A time is picked in UTC, where every wall-clock time exists. A date is picked in the phone's zone, because Android's
+ * calendar reads its limits in that zone whatever `timeZoneName` is.
+ */
 export function getNativePickerProps(request: PickerRequest, onChange: (value: string) => void): NativePickerProps {
   const { mode, value, minDate, maxDate } = request;
+  const timeZoneName = mode === 'date' ? deviceSettings.getTimeZone() : 'UTC';
   const readValue = mode === 'date' ? getLocalDate : getLocalTime;
+  const createDate = (date: string, time: string): Date => new Date(getInstantMs(date, time, timeZoneName));
   return {
     mode,
-    timeZoneName: PICKER_TIME_ZONE,
-    value: new Date(mode === 'date' ? getWallClockMs(value, '12:00') : getWallClockMs(TIME_PICKER_DATE, value)),
-    minimumDate: minDate ? new Date(getWallClockMs(minDate, '00:00')) : undefined,
-    maximumDate: maxDate ? new Date(getWallClockMs(maxDate, '23:59')) : undefined,
-    onValueChange: (_event, date) => onChange(readValue(date.getTime(), PICKER_TIME_ZONE)),
+    timeZoneName,
+    value: mode === 'date' ? createDate(value, '12:00') : createDate(TIME_PICKER_DATE, value),
+    minimumDate: minDate ? createDate(minDate, '00:00') : undefined,
+    maximumDate: maxDate ? createDate(maxDate, '23:59') : undefined,
+    onValueChange: (_event, date) => onChange(readValue(date.getTime(), timeZoneName)),
   };
 }
 

@@ -8,6 +8,9 @@ import type { LocalDate, LocalTime } from '../../domain/time';
 import { useClient, useFormatter, useToday } from '../hooks';
 import { Field, IconButton, PickerButton, Row, Stack, type FieldProps } from '../primitives';
 
+/** The width at which a medium date fits on one line. */
+export const PICKER_FIELD_MIN_WIDTH = 160;
+
 interface DateFieldProps extends FieldProps {
   value: LocalDate | null;
   onChange: (value: LocalDate) => void;
@@ -18,11 +21,6 @@ interface DateFieldProps extends FieldProps {
   maxDate?: LocalDate;
 }
 
-function clampDate(date: LocalDate, minDate = date, maxDate?: LocalDate): LocalDate {
-  if (maxDate !== undefined && date > maxDate) return maxDate;
-  return date < minDate ? minDate : date;
-}
-
 export function DateField(props: DateFieldProps): ReactElement {
   const { value, onChange, onClear, placeholder = 'Not set', minDate, maxDate, ...fieldProps } = props;
   const { dateTimePicker } = useClient().dependencies;
@@ -31,8 +29,7 @@ export function DateField(props: DateFieldProps): ReactElement {
 
   const pickDate = async (): Promise<void> => {
     Keyboard.dismiss();
-    const initialDate = clampDate(value ?? today, minDate, maxDate);
-    const date = await dateTimePicker.pickDate({ title: props.label, value: initialDate, minDate, maxDate });
+    const date = await dateTimePicker.pickDate({ title: props.label, value: value ?? today, minDate, maxDate });
     if (date) onChange(date);
   };
 

@@ -13,7 +13,7 @@ import { useAppState, useFormatter, useHouseholdSelector, usePetColors } from '.
 import { navigationRef } from '../navigation/navigationRef';
 import { Appear, Badge, Button, IconBadge, Pressable, Row, Stack, TapShield, Text } from '../primitives';
 import { createStyles, sizes, spacing } from '../theme';
-import { LoggedStatus } from './LoggedStatus';
+import { LoggedStatus, useHasUnsyncedEntry } from './LoggedStatus';
 import { MedicationIcon } from './MedicationIcon';
 
 /** Below the sum of these widths, at the current text size, the status moves under the name. */
@@ -46,6 +46,7 @@ function DoseRowContent({ dose: listedDose, onLog, showTime }: DoseRowProps): Re
   const entriesLabel = useHouseholdSelector((data) =>
     dose.entries.map((entry) => describeEntry(data, entry, formatter)).join('. '),
   );
+  const isUnsynced = useHasUnsyncedEntry(entries);
   const [tappedDoseKey, setTappedDoseKey] = useState<string | null>(null);
 
   const [givenEntry] = listGivenEntries(dose.entries);
@@ -92,7 +93,12 @@ function DoseRowContent({ dose: listedDose, onLog, showTime }: DoseRowProps): Re
 
       <View style={[styles.status, { flexBasis: STATUS_MIN_WIDTH * fontScale }]}>
         {isLogged && (
-          <Pressable aria-label={entriesLabel} onPress={openDetails} style={styles.entries}>
+          <Pressable
+            aria-label={entriesLabel}
+            accessibilityHint={isUnsynced ? 'Not synced yet' : undefined}
+            onPress={openDetails}
+            style={styles.entries}
+          >
             {dose.entries.map((entry) => (
               <LoggedStatus key={entry.logId} entry={entry} />
             ))}

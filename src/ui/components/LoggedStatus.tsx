@@ -12,10 +12,12 @@ import { MemberAvatar } from './MemberAvatar';
 const TIME_PREPOSITION = / (at|around) /g;
 const NO_BREAK_SPACE = '\u00A0';
 
-/** True while the entry, or a later edit of it, is in the queue. */
-export function useIsEntryUnsynced({ logId }: DoseEntry): boolean {
+/** True while one of `entries`, or a later edit of it, is in the queue. */
+export function useHasUnsyncedEntry(entries: DoseEntry[]): boolean {
   return useAppState(({ pendingChanges }) =>
-    pendingChanges.some(({ payload }) => ('logId' in payload ? payload.logId : payload.changeId) === logId),
+    entries.some(({ logId }) =>
+      pendingChanges.some(({ payload }) => ('logId' in payload ? payload.logId : payload.changeId) === logId),
+    ),
   );
 }
 
@@ -23,7 +25,7 @@ export function useIsEntryUnsynced({ logId }: DoseEntry): boolean {
 export function LoggedStatus({ entry }: { entry: DoseEntry }): ReactElement {
   const formatter = useFormatter();
   const description = useHouseholdSelector((data) => describeEntry(data, entry, formatter));
-  const isUnsynced = useIsEntryUnsynced(entry);
+  const isUnsynced = useHasUnsyncedEntry([entry]);
   return (
     <Row gap="sm">
       <MemberAvatar userId={entry.byUserId} size={24} />

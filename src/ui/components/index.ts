@@ -1,6 +1,6 @@
-export { DateField, TimeField } from './DateTimeFields';
+export { DateField, PICKER_FIELD_MIN_WIDTH, TimeField } from './DateTimeFields';
 export { DoseRow } from './DoseRow';
-export { LoggedStatus, useIsEntryUnsynced } from './LoggedStatus';
+export { LoggedStatus, useHasUnsyncedEntry } from './LoggedStatus';
 export { MedicationIcon } from './MedicationIcon';
 export { MemberAvatar } from './MemberAvatar';
 export { PetAvatar } from './PetAvatar';

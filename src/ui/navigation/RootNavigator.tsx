@@ -34,6 +34,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** Each screen draws its own header, through the `Screen` or `Sheet` layout. */
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+/** From iOS 26 a swipe anywhere goes back, which would take a drag along the chart. */
+const CHART_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
   animation: 'fade',
@@ -54,7 +56,7 @@ export function RootNavigator({ stage }: { stage: SessionStage }): ReactElement 
           <Stack.Screen name="MedicationDetail" component={MedicationDetailScreen} />
           <Stack.Screen name="MedicationEditor" component={MedicationEditorScreen} />
           <Stack.Screen name="Templates" component={TemplatesScreen} />
-          <Stack.Screen name="Metric" component={MetricScreen} />
+          <Stack.Screen name="Metric" component={MetricScreen} options={CHART_OPTIONS} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
           <Stack.Screen name="JoinHousehold" component={JoinHouseholdScreen} />

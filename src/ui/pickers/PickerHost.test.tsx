@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AppClient } from '../../data/appClient';
 import { dateTimePicker } from '../../data/device/dateTimePicker';
+import { deviceSettings } from '../../data/device/deviceSettings';
 import { IosPickerInput } from './IosPickerInput';
 import { PickerHost } from './PickerHost';
 
@@ -13,6 +14,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.spyOn(deviceSettings, 'getTimeZone').mockReturnValue('America/New_York');
 
 const client = { store: createStore(() => ({ preferences: { appearance: 'dark' } })) } as unknown as AppClient;
 
@@ -42,7 +45,7 @@ function openPicker(pickValue: () => Promise<string | null>) {
 it('returns the picked date', async () => {
   const picker = openPicker(() => dateTimePicker.pickDate({ title: 'Start date', value: '2027-03-08' }));
 
-  expect(await picker.confirmValue('2027-03-01T12:00:00Z')).toBe('2027-03-01');
+  expect(await picker.confirmValue('2027-03-02T02:00:00Z')).toBe('2027-03-01');
 });
 
 it('returns the picked time', async () => {
@@ -57,15 +60,15 @@ it('returns null when the picker is dismissed', async () => {
   expect(await picker.dismiss()).toBeNull();
 });
 
-it('opens in UTC, at the nearest date within the range', async () => {
+it('opens a date in the phone’s zone, at the nearest date within the range', async () => {
   const request = { title: 'End date', value: '2027-02-01', minDate: '2027-03-01', maxDate: '2027-03-31' };
   const picker = openPicker(() => dateTimePicker.pickDate(request));
   await picker.dismiss();
 
   expect(picker.nativeProps).toMatchObject({
-    timeZoneName: 'UTC',
-    value: new Date('2027-03-01T12:00:00Z'),
-    minimumDate: new Date('2027-03-01T00:00:00Z'),
-    maximumDate: new Date('2027-03-31T23:59:00Z'),
+    timeZoneName: 'America/New_York',
+    value: new Date('2027-03-01T17:00:00Z'),
+    minimumDate: new Date('2027-03-01T05:00:00Z'),
+    maximumDate: new Date('2027-04-01T03:59:00Z'),
   });
 });

@@ -32,7 +32,7 @@ export function Banner(props: BannerProps): ReactElement {
     <Card tone={tone} padding="md" gap="sm" style={styles.card}>
       <Row align="flex-start" style={[styles.content, { flexBasis }]}>
         <Icon icon={icon} color={tone === 'neutral' ? 'textSubtle' : tone} />
-        <Stack flex gap="xs" aria-live="polite">
+        <Stack flex gap="xs">
           <Text variant="bodyStrong">{title}</Text>
           {!!message && <Text variant="secondary">{message}</Text>}
           {children}

@@ -64,9 +64,9 @@ function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean)
 
   // The backdrop ignores presses: the second half of a double tap would dismiss the question unread.
   const dialog = (
-    <View style={styles.container} onAccessibilityEscape={cancel}>
+    <View style={styles.container}>
       <Backdrop />
-      <Appear role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <Appear role="alertdialog" aria-modal aria-label={title} onAccessibilityEscape={cancel} style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Stack gap="sm">
             <Text variant="subheading" role="heading">

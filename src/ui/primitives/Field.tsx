@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
+import { useAnnouncement } from './announcements';
 import { Icon, type IconComponent } from './Icon';
 import { Pressable } from './Pressable';
 import { Row, Stack } from './Stack';
@@ -20,10 +21,7 @@ export interface FieldProps {
 
 /** A validation or save error, announced to screen readers when it appears. */
 export function ErrorText({ message }: { message: string | null | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap="xs" role="alert">
@@ -63,7 +61,6 @@ interface PickerButtonProps {
   valueText: string;
   isPlaceholder?: boolean;
   hasError?: boolean;
-  disabled?: boolean;
   icon?: IconComponent;
   onPress: () => void;
 }

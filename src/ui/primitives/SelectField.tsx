@@ -1,11 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 
 import { createStyles, sizes, typography, useTheme } from '../theme';
+import { BottomPanel } from './BottomPanel';
 import type { ChoiceOption } from './choice';
 import { Field, PickerButton, useInputStyles, type FieldProps } from './Field';
-import { PickerModal } from './PickerModal';
 
 interface SelectFieldProps<Value extends string | number> extends FieldProps {
   options: readonly ChoiceOption<Value>[];
@@ -56,9 +56,11 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
         }}
       />
       {isWheelOpen && (
-        <PickerModal title={props.label} onClose={() => setIsWheelOpen(false)}>
-          {picker}
-        </PickerModal>
+        <Modal transparent>
+          <BottomPanel title={props.label} onDone={() => setIsWheelOpen(false)}>
+            {picker}
+          </BottomPanel>
+        </Modal>
       )}
     </Field>
   );

@@ -76,16 +76,18 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
           onAccessibilityEscape={closeSheet}
           style={[styles.panel, { paddingBottom: insets.bottom }]}
         >
-          <View style={styles.handle} />
-          <Row gap="none" align="flex-start" style={styles.header}>
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.titleArea}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <Row style={styles.titleArea}>
                 {leading}
                 {!isTextLarge && <Stack flex>{titleText}</Stack>}
-              </View>
-            </GestureDetector>
+              </Row>
+            </View>
+          </GestureDetector>
+          <View style={styles.closeButton}>
             <IconButton icon={X} aria-label="Close" onPress={closeSheet} />
-          </Row>
+          </View>
           <BodyScrollView style={styles.body} contentContainerStyle={styles.content}>
             {isTextLarge && titleText}
             {children}
@@ -128,8 +130,13 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderRadius: radii.full,
     backgroundColor: tones.neutral.border,
   },
-  header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm, paddingBottom: spacing.sm },
-  titleArea: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  header: { paddingBottom: spacing.sm },
+  titleArea: {
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.gutter,
+    paddingRight: sizes.touchTarget + spacing.sm,
+  },
+  closeButton: { position: 'absolute', top: spacing.gutter, right: spacing.sm },
   body: { flexGrow: 0 },
   content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },

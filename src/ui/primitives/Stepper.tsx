@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../theme';
+import { useAnnouncement } from './announcements';
 import { IconButton } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -14,19 +15,10 @@ interface StepperProps {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
-  formatValue?: (value: number) => string;
 }
 
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  step = 1,
-  formatValue = String,
-}: StepperProps): ReactElement {
+export function Stepper({ label, value, onChange, min, max }: StepperProps): ReactElement {
+  useAnnouncement(`${label}: ${value}`);
   return (
     <Row justify="space-between" wrap>
       <Text variant="bodyStrong">{label}</Text>
@@ -36,17 +28,17 @@ export function Stepper({
           variant="secondary"
           aria-label={`Decrease ${label}`}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => onChange(value - 1)}
         />
-        <Text variant="bodyStrong" tabular align="center" aria-live="polite" style={styles.value}>
-          {formatValue(value)}
+        <Text variant="bodyStrong" tabular align="center" style={styles.value}>
+          {value}
         </Text>
         <IconButton
           icon={Plus}
           variant="secondary"
           aria-label={`Increase ${label}`}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => onChange(value + 1)}
         />
       </Row>
     </Row>

@@ -30,7 +30,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, hint, error, style, keypad = 'text', icon, suffix, onFocus, onBlur, ...inputProps } = props;
   const inputStyles = useInputStyles();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, tones } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} style={style}>
@@ -40,7 +40,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSubtle}
-          selectionColor={colors.accent}
+          // Android draws the selection opaque, and has separate colors for the cursor and the handles.
+          selectionColor={Platform.OS === 'android' ? tones.accent.border : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           keyboardAppearance={scheme}
           {...KEYPADS[keypad]}
           {...inputProps}

@@ -11,9 +11,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
+import { announceMessage } from './announcements';
 import { Appear } from './Appear';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -41,7 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const showToast = useCallback<ShowToast>((nextToast) => {
     // The result of the action paints first.
     startTransition(() => setToast(nextToast));
-    if (nextToast) AccessibilityInfo.announceForAccessibility(nextToast.message);
+    if (nextToast) announceMessage(nextToast.message);
   }, []);
 
   useEffect(() => {

@@ -1,12 +1,15 @@
+export { useAnnouncement } from './announcements';
 export { Appear } from './Appear';
 export { Badge } from './Badge';
 export { Banner, type BannerProps } from './Banner';
+export { BottomPanel, type BottomPanelProps } from './BottomPanel';
 export { Button, IconButton, type ButtonAction } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup, MultiChipGroup, SegmentedControl } from './Chip';
 export type { ChoiceOption } from './choice';
 export { ConfirmProvider, useConfirm } from './Confirm';
 export { ErrorText, Field, PickerButton, type FieldProps } from './Field';
+export { FieldRow } from './FieldRow';
 export { Icon, IconBadge, type IconComponent } from './Icon';
 export { ListGroup, ListRow, SwitchRow } from './List';
 export { Pressable } from './Pressable';

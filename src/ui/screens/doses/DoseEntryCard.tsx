@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { DoseEntry } from '../../../domain/doses/doseEntry';
 import { describeEntry, describeEntryAmount } from '../../../domain/doses/doseText';
-import { MemberAvatar, useIsEntryUnsynced } from '../../components';
+import { MemberAvatar, useHasUnsyncedEntry } from '../../components';
 import { useFormatter, useHouseholdData, useUser } from '../../hooks';
 import { Badge, Button, Card, Row, Stack, Text, useConfirm } from '../../primitives';
 import { useUndoEntry } from './useUndoEntry';
@@ -23,7 +23,7 @@ export function DoseEntryCard({ entry, onEdit, onUndone }: DoseEntryCardProps): 
   const confirm = useConfirm();
   const undoEntry = useUndoEntry();
   const isAuthor = entry.byUserId === useUser().id;
-  const isUnsynced = useIsEntryUnsynced(entry);
+  const isUnsynced = useHasUnsyncedEntry([entry]);
 
   const confirmUndo = async (): Promise<void> => {
     const subjectText = entry.note ? 'Your entry and its note' : 'Your entry';

@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { DoseAction, DoseReport } from '../../../domain/doses/doseEntry';
-import { getHistoryWindow } from '../../../domain/plans';
-import { DateField, TimeField } from '../../components';
-import { useClient, useFormatter, usePlan, useToday } from '../../hooks';
+import { DateField, PICKER_FIELD_MIN_WIDTH, TimeField } from '../../components';
+import { useClient, useFormatter, useHistoryWindow } from '../../hooks';
 import {
   Button,
+  FieldRow,
   FormTextField,
-  Row,
   SegmentedControl,
   Sheet,
   useDiscardGuard,
@@ -42,7 +40,7 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
   const { header, initialReport, plannedAmount, doseUnit, canSkip, onSave, onSaved, children } = props;
   const { clock } = useClient().dependencies;
   const formatter = useFormatter();
-  const { startDate, endDate } = getHistoryWindow(usePlan(), useToday());
+  const { startDate, endDate } = useHistoryWindow();
   const { control, handleSubmit, formState, clearErrors } = useForm({
     defaultValues: getDoseFormValues(initialReport, formatter),
     resolver: zodResolver(createDoseFormSchema(initialReport, formatter, () => clock.getNowMs())),
@@ -73,7 +71,7 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
           )}
         />
       )}
-      <Row align="flex-start" wrap>
+      <FieldRow fieldMinWidth={PICKER_FIELD_MIN_WIDTH}>
         <Controller
           control={control}
           name="date"
@@ -87,7 +85,6 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
               }}
               minDate={startDate}
               maxDate={endDate}
-              style={styles.pickerField}
             />
           )}
         />
@@ -95,16 +92,10 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
           control={control}
           name="time"
           render={({ field, fieldState }) => (
-            <TimeField
-              label="Time"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-              style={styles.pickerField}
-            />
+            <TimeField label="Time" value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
           )}
         />
-      </Row>
+      </FieldRow>
       {action === 'given' && (
         <FormTextField
           control={control}
@@ -119,7 +110,3 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  pickerField: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -8,7 +8,7 @@ import { clampRange } from '../../../domain/history/ranges';
 import { listMedications } from '../../../domain/householdData';
 import type { Pet } from '../../../domain/pet';
 import { getMonth, listMonths, type LocalDate, type Month } from '../../../domain/time';
-import { useFormatter, useHouseholdData } from '../../hooks';
+import { useFormatter, useHistoryWindow, useHouseholdData } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChipGroup, EmptyState, Screen, SectionLabel, Stack, Text } from '../../primitives';
@@ -20,7 +20,6 @@ import { PeriodPager } from './PeriodPager';
 import { PetGuard } from './PetGuard';
 import { RecordList } from './RecordList';
 import { useHistoryDays } from './useHistoryDays';
-import { useHistoryWindow } from './useHistoryWindow';
 import { WindowNote } from './WindowNote';
 
 const ALL_MEDICATIONS = '';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { IconButton, Row, Text } from '../../primitives';
+import { IconButton, Row, Text, useAnnouncement } from '../../primitives';
 
 interface PeriodPagerProps {
   title: string;
@@ -15,6 +15,7 @@ interface PeriodPagerProps {
 }
 
 export function PeriodPager({ title, periodName, periods, value, onChange }: PeriodPagerProps): ReactElement {
+  useAnnouncement(title);
   const previous = periods[periods.indexOf(value) - 1];
   const next = periods[periods.indexOf(value) + 1];
   return (
@@ -26,7 +27,7 @@ export function PeriodPager({ title, periodName, periods, value, onChange }: Per
         disabled={!previous}
         onPress={() => onChange(previous ?? value)}
       />
-      <Text variant="subheading" role="heading" align="center" aria-live="polite">
+      <Text variant="subheading" role="heading" align="center">
         {title}
       </Text>
       <IconButton

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 
-import { useFormatter, usePlan } from '../../hooks';
+import { useFormatter, useHistoryWindow, usePlan } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { Banner } from '../../primitives';
 import { TIER_NAMES } from '../../text';
-import { useHistoryWindow } from './useHistoryWindow';
 
 /** Says where the plan's history window ends, with a way to Plans when a longer one exists. */
 export function WindowNote(): ReactElement {

@@ -3,8 +3,7 @@ import { useMemo } from 'react';
 import { getMonthRange, type HistoryDay, listHistoryDays } from '../../../domain/history/historyMonth';
 import { clampRange } from '../../../domain/history/ranges';
 import type { Month } from '../../../domain/time';
-import { useHistory, useHouseholdData, useNowMs, useTimeZone } from '../../hooks';
-import { useHistoryWindow } from './useHistoryWindow';
+import { useHistory, useHistoryWindow, useHouseholdData, useNowMs, useTimeZone } from '../../hooks';
 
 interface HistoryDays {
   /** Empty until the month is loaded, because a logged dose would read as missed before then. */

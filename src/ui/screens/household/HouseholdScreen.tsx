@@ -46,7 +46,7 @@ export function HouseholdScreen(): ReactElement {
           message="Inviting, removing and leaving need a connection. You can still log doses."
         />
       )}
-      <OverLimitBanner onSeePlans={() => navigation.navigate('Plans')} />
+      <OverLimitBanner />
 
       <Section title="Members">
         {members.map((member) => (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState, type ReactElement } from 'react';
 
@@ -19,6 +18,7 @@ import {
   Sheet,
   Text,
   TextField,
+  useCloseSheet,
   useDiscardGuard,
   useToast,
 } from '../../primitives';
@@ -29,7 +29,7 @@ import { StockLevel, useSupplyText } from './StockLevel';
 const QUANTITY_OPTIONS = ['10', '30', '60', '100'].map((text) => ({ value: text, label: text }));
 
 function RefillForm({ medication, petName }: { medication: Medication; petName?: string }): ReactElement {
-  const navigation = useNavigation();
+  const closeSheet = useCloseSheet();
   const client = useClient();
   const formatter = useFormatter();
   const showToast = useToast();
@@ -64,7 +64,7 @@ function RefillForm({ medication, petName }: { medication: Medication; petName?:
       return;
     }
     allowLeave();
-    navigation.goBack();
+    closeSheet();
     showToast({ message: `Added ${formatStock(quantity, schedule, formatter)} to ${medication.name}` });
   };
 

@@ -6,10 +6,19 @@ import type { MeasuredType, MetricFormValues } from '../../../domain/forms/metri
 import { METRIC_RANGES, type MetricFields, type MetricType } from '../../../domain/metrics/metric';
 import { LEVEL_LABELS, METRIC_LABELS, SEVERITY_LABELS } from '../../../domain/metrics/metricText';
 import { getInstantMs, getLocalDate, getLocalTime } from '../../../domain/time';
-import { DateField, TimeField } from '../../components';
-import { useTimeZone } from '../../hooks';
-import { ErrorText, Field, FormTextField, Row, SegmentedControl, Stack, Stepper, TextField } from '../../primitives';
-import { useHistoryWindow } from '../history/useHistoryWindow';
+import { DateField, PICKER_FIELD_MIN_WIDTH, TimeField } from '../../components';
+import { useHistoryWindow, useTimeZone } from '../../hooks';
+import {
+  ErrorText,
+  Field,
+  FieldRow,
+  FormTextField,
+  Row,
+  SegmentedControl,
+  Stack,
+  Stepper,
+  TextField,
+} from '../../primitives';
 
 interface InputProps {
   control: Control<MetricFormValues, unknown, MetricFields>;
@@ -122,22 +131,20 @@ export function RecordedAtInput({ control }: InputProps): ReactElement {
   const time = getLocalTime(field.value, timeZone);
   return (
     <Stack gap="sm">
-      <Row align="flex-start" wrap>
+      <FieldRow fieldMinWidth={PICKER_FIELD_MIN_WIDTH}>
         <DateField
           label="Date"
           value={date}
           minDate={startDate}
           maxDate={endDate}
           onChange={(pickedDate) => field.onChange(getInstantMs(pickedDate, time, timeZone))}
-          style={styles.picker}
         />
         <TimeField
           label="Time"
           value={time}
           onChange={(pickedTime) => field.onChange(getInstantMs(date, pickedTime, timeZone))}
-          style={styles.picker}
         />
-      </Row>
+      </FieldRow>
       <ErrorText message={fieldState.error?.message} />
     </Stack>
   );
@@ -145,5 +152,4 @@ export function RecordedAtInput({ control }: InputProps): ReactElement {
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
-  picker: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -10,7 +10,7 @@ import { getMetricRestriction, METRIC_RANGES, type MetricType } from '../../../d
 import { getMetricTitle, METRIC_LABELS } from '../../../domain/metrics/metricText';
 import type { Pet } from '../../../domain/pet';
 import { MetricChart } from '../../charts/MetricChart';
-import { useHistory, usePlan } from '../../hooks';
+import { useHistory, useHistoryWindow, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Banner, Button, Card, EmptyState, Screen, SectionLabel, SegmentedControl, Stack } from '../../primitives';
@@ -19,7 +19,6 @@ import { createStyles, radii, sizes, spacing } from '../../theme';
 import { HistoryPlaceholder } from '../history/HistoryPlaceholder';
 import { PetGuard } from '../history/PetGuard';
 import { RecordList } from '../history/RecordList';
-import { useHistoryWindow } from '../history/useHistoryWindow';
 import { WindowNote } from '../history/WindowNote';
 import { GlucoseCurveCard } from './GlucoseCurveCard';
 import { MetricEntryRow } from './MetricEntryRow';

@@ -6,10 +6,9 @@ import type { ReactElement } from 'react';
 
 import { findLiveDocument } from '../../../domain/householdData';
 import { listEnabledMetricTypes } from '../../../domain/metrics/metric';
-import { useFormatter, useHistory, useHouseholdSelector, usePlan } from '../../hooks';
+import { useFormatter, useHistory, useHistoryWindow, useHouseholdSelector, usePlan } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { Banner, Button, Section } from '../../primitives';
-import { useHistoryWindow } from '../history/useHistoryWindow';
 import { MetricTile } from './MetricTile';
 import { TileGrid } from './TileGrid';
 import { usePetMetrics } from './usePetMetrics';

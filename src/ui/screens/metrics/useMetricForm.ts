@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
@@ -16,7 +15,7 @@ import { describeMetric, METRIC_LABELS } from '../../../domain/metrics/metricTex
 import { getPreferredUnit } from '../../../domain/metrics/units';
 import type { Pet } from '../../../domain/pet';
 import { useAction, useClient, useFormatter } from '../../hooks';
-import { useConfirm, useDiscardGuard, useToast } from '../../primitives';
+import { useCloseSheet, useConfirm, useDiscardGuard, useToast } from '../../primitives';
 import { usePetMetrics } from './usePetMetrics';
 import { type SeizureTimer, useSeizureTimer } from './useSeizureTimer';
 
@@ -32,7 +31,7 @@ interface MetricForm {
 
 /** Edits `storedMetric`, or creates an entry of `type` when there is none. */
 export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric | undefined): MetricForm {
-  const navigation = useNavigation();
+  const closeSheet = useCloseSheet();
   const client = useClient();
   const { clock, createId, system } = client.dependencies;
   const formatter = useFormatter();
@@ -60,7 +59,7 @@ export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric |
     system.playSuccessHaptic();
     showToast({ message });
     allowLeave();
-    navigation.goBack();
+    closeSheet();
   };
 
   const saveFields = (fields: MetricFields): Promise<void> =>

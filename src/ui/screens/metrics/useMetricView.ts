@@ -12,8 +12,7 @@ import {
 import { getPreferredUnit } from '../../../domain/metrics/units';
 import type { Pet } from '../../../domain/pet';
 import type { LocalDate } from '../../../domain/time';
-import { useFormatter, useHouseholdData, usePlan } from '../../hooks';
-import { useHistoryWindow } from '../history/useHistoryWindow';
+import { useFormatter, useHistoryWindow, useHouseholdData, usePlan } from '../../hooks';
 import { usePetMetrics } from './usePetMetrics';
 
 const CURVE_DAY_COUNT = 1;

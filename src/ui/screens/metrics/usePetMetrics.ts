@@ -3,8 +3,7 @@ import { useMemo } from 'react';
 import { listMetrics } from '../../../domain/householdData';
 import type { Metric } from '../../../domain/metrics/metric';
 import { getTimeSpan } from '../../../domain/metrics/series';
-import { useHouseholdData, useTimeZone } from '../../hooks';
-import { useHistoryWindow } from '../history/useHistoryWindow';
+import { useHistoryWindow, useHouseholdData, useTimeZone } from '../../hooks';
 
 /** Returns a pet's loaded entries from the start of the history window, oldest first. */
 export function usePetMetrics(petId: string): Metric[] {

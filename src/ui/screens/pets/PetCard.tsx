@@ -7,8 +7,7 @@ import type { ReactElement } from 'react';
 
 import { listUpcomingSlots } from '../../../domain/doses/upcomingSlots';
 import { formatCount } from '../../../domain/format';
-import { listMedications } from '../../../domain/householdData';
-import { getMedicationStatus } from '../../../domain/medications/medication';
+import { listActiveMedications } from '../../../domain/householdData';
 import { isLowStock } from '../../../domain/medications/stock';
 import type { Pet } from '../../../domain/pet';
 import { describePet } from '../../../domain/petText';
@@ -28,9 +27,7 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const nowMs = useNowMs();
   const today = useToday();
 
-  const medications = listMedications(data, pet.id).filter(
-    (medication) => getMedicationStatus(medication, today) === 'active',
-  );
+  const medications = listActiveMedications(data, today, pet.id);
   const nextSlot = minBy(
     medications.flatMap((medication) => listUpcomingSlots(data, medication, nowMs, formatter.timeZone, 1)),
     ({ scheduledAt }) => scheduledAt,

@@ -17,9 +17,9 @@ import { RecentHistorySection } from '../history/RecentHistorySection';
 import { MedicationList } from '../medications/MedicationList';
 import { CONDITION_ICONS } from '../metrics/metricIcons';
 import { PetMetricsSection } from '../metrics/PetMetricsSection';
+import { OverLimitBanner } from '../plans/OverLimitBanner';
 import { SyncBanner, useIsSyncBannerVisible } from '../today/SyncBanner';
 import { AccessBanner } from './AccessBanner';
-import { OverLimitBanner } from './OverLimitBanner';
 import { PetCover } from './PetCover';
 
 const COVER_HEIGHT = 200;

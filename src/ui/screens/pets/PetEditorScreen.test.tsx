@@ -2,14 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { TestClient } from '../../../../dev/testing/createTestClient';
 import { buildHouseholdData, buildPet } from '../../../../dev/testing/fixtures';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { openRoute, renderScreen } from '../../../../dev/testing/renderScreen';
 
 const PHOTO_URI = 'data:image/jpeg;base64,AAAA';
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function saveAndListChanges(client: TestClient) {
   await pressButton('Save');

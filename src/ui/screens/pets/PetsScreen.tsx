@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../../domain/format';
 import { listPets } from '../../../domain/householdData';
-import { useAppState, useCanEdit, useHistory, useHouseholdData, useToday } from '../../hooks';
+import { useAppState, useCanEdit, useHouseholdData } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { RootNavigation } from '../../navigation/routes';
-import { EmptyState, ErrorState, IconButton, LoadingState, TabScreen } from '../../primitives';
+import { EmptyState, IconButton, TabScreen } from '../../primitives';
+import { FirstSyncState } from '../household/FirstSyncState';
+import { OverLimitBanner } from '../plans/OverLimitBanner';
 import { SyncBanner, useIsSyncBannerVisible } from '../today/SyncBanner';
 import { AccessBanner } from './AccessBanner';
-import { OverLimitBanner } from './OverLimitBanner';
 import { PetCard } from './PetCard';
 import { usePlanGate } from './usePlanGate';
 
@@ -18,20 +19,14 @@ export function PetsScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const pets = listPets(useHouseholdData());
   const canEdit = useCanEdit();
-  const today = useToday();
   const isSyncBannerVisible = useIsSyncBannerVisible();
   const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
-  const { status, errorMessage, retry } = useHistory({ startDate: today, endDate: today });
   const addPet = usePlanGate('petLimit', () => navigation.navigate('PetEditor'));
 
   if (!isFirstSyncComplete) {
     return (
       <TabScreen title="Pets">
-        {status === 'error' ? (
-          <ErrorState title="Your pets aren’t here yet" message={errorMessage} onRetry={retry} />
-        ) : (
-          <LoadingState message="Getting your pets…" />
-        )}
+        <FirstSyncState />
       </TabScreen>
     );
   }

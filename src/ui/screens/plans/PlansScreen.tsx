@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import type { Tier } from '../../../domain/household';
 import { getAuthorName, getPlanUsage } from '../../../domain/householdData';
@@ -10,7 +10,7 @@ import { getLocalDate } from '../../../domain/time';
 import { useAppState, useFormatter, useHouseholdData, useIsOwner, useNowMs, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
-import { Banner, Button, Card, EmptyState, Screen, Section, Stack, Text } from '../../primitives';
+import { Banner, Button, Card, EmptyState, Screen, Section, Stack, Text, useAnnouncement } from '../../primitives';
 import { RESTRICTION_TEXTS, TIER_NAMES } from '../../text';
 import { FirstSyncState } from '../household/FirstSyncState';
 import { BenefitList } from './BenefitList';
@@ -32,7 +32,7 @@ function ActivatedView({ onContinue }: { onContinue: () => void }): ReactElement
   const plan = usePlan();
   const title = `You're on ${TIER_NAMES[plan.tier]}`;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <Screen title="Plans" gap="none" footer={<Button label="Continue" onPress={onContinue} />}>
@@ -75,10 +75,9 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
   const storeBanner = isOwner ? getStoreBanner(offers, purchase) : null;
   const storeBannerTitle = storeBanner?.title;
 
+  useAnnouncement(storeBannerTitle);
   useEffect(() => {
-    if (!storeBannerTitle) return;
-    scrollRef.current?.scrollTo({ y: 0 });
-    AccessibilityInfo.announceForAccessibility(storeBannerTitle);
+    if (storeBannerTitle) scrollRef.current?.scrollTo({ y: 0 });
   }, [storeBannerTitle]);
 
   if (!isFirstSyncComplete)
@@ -123,7 +122,7 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
           message="You're on Free now. Nothing was deleted, and older history returns when you upgrade."
         />
       )}
-      <OverLimitBanner />
+      <OverLimitBanner hasPlansAction={false} />
 
       <Stack gap="sm" role="radiogroup" aria-label="Plan">
         {ORDERED_PLANS.map((plan) => (

@@ -5,8 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import { useAppState, useClient } from '../../hooks';
-import type { ScreenProps } from '../../navigation/routes';
-import { Banner, Button, IconBadge, Row, Sheet, Stack, Text, useToast } from '../../primitives';
+import { Banner, Button, IconBadge, Row, Sheet, Stack, Text, useCloseSheet, useToast } from '../../primitives';
 import { ReminderPreview } from './ReminderPreview';
 
 const BENEFITS = [
@@ -16,16 +15,13 @@ const BENEFITS = [
 ];
 
 /** Explains reminders before the system prompt, which iOS shows only once. */
-export function NotificationPermissionScreen({ navigation }: ScreenProps<'NotificationPermission'>): ReactElement {
+export function NotificationPermissionScreen(): ReactElement {
   const { reminders, dependencies } = useClient();
+  const closeSheet = useCloseSheet();
   const showToast = useToast();
   const permission = useAppState((state) => state.notificationPermission);
   const [isAsking, setIsAsking] = useState(false);
   const isDenied = permission === 'denied' && !isAsking;
-
-  function closeSheet(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   async function requestPermission(): Promise<void> {
     setIsAsking(true);

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getTrailingRange, listWindowDayCounts } from '../../../domain/history/ranges';
 import { countDaysBetween, type DateRange } from '../../../domain/time';
-import { DateField } from '../../components';
-import { usePlan } from '../../hooks';
-import { Row, Section, SegmentedControl } from '../../primitives';
-import { useHistoryWindow } from '../history/useHistoryWindow';
+import { DateField, PICKER_FIELD_MIN_WIDTH } from '../../components';
+import { useHistoryWindow, usePlan } from '../../hooks';
+import { FieldRow, Section, SegmentedControl } from '../../primitives';
 
 const DAYS_PER_YEAR = 365;
 
@@ -31,26 +29,20 @@ export function ReportRangeFields({ range: { startDate, endDate }, onChange }: R
         value={endDate === window.endDate ? countDaysBetween(startDate, endDate) + 1 : null}
         onChange={(dayCount) => onChange(getTrailingRange(dayCount, window.endDate))}
       />
-      <Row align="flex-start" wrap>
+      <FieldRow fieldMinWidth={PICKER_FIELD_MIN_WIDTH}>
         <DateField
           {...limits}
           label="From"
           value={startDate}
           onChange={(date) => onChange({ startDate: date, endDate: date > endDate ? date : endDate })}
-          style={styles.field}
         />
         <DateField
           {...limits}
           label="To"
           value={endDate}
           onChange={(date) => onChange({ startDate: date < startDate ? date : startDate, endDate: date })}
-          style={styles.field}
         />
-      </Row>
+      </FieldRow>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -6,7 +6,15 @@ import { LIMITS } from '../../../domain/fields';
 import { clampRange, getTrailingRange } from '../../../domain/history/ranges';
 import type { Pet } from '../../../domain/pet';
 import { getReportContent, isReportEmpty } from '../../../domain/report/reportContent';
-import { useAppState, useFormatter, useHistory, useHouseholdData, useNowMs, usePlan } from '../../hooks';
+import {
+  useAppState,
+  useFormatter,
+  useHistory,
+  useHistoryWindow,
+  useHouseholdData,
+  useNowMs,
+  usePlan,
+} from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -22,7 +30,6 @@ import {
 import { RESTRICTION_TEXTS } from '../../text';
 import { HistoryPlaceholder } from '../history/HistoryPlaceholder';
 import { PetGuard } from '../history/PetGuard';
-import { useHistoryWindow } from '../history/useHistoryWindow';
 import { ReportRangeFields } from './ReportRangeFields';
 import { ReportSummary } from './ReportSummary';
 import { useReportExport } from './useReportExport';

@@ -5,8 +5,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getAsNeededSummary } from '../../../domain/doses/asNeeded';
-import { listMedications, type HouseholdData } from '../../../domain/householdData';
-import { getCurrentSchedule, getMedicationStatus, type Medication } from '../../../domain/medications/medication';
+import { listActiveMedications, type HouseholdData } from '../../../domain/householdData';
+import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import { MedicationIcon } from '../../components';
 import { useFormatter, usePetColors, useToday } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
@@ -47,9 +47,9 @@ function AsNeededRow({ data, nowMs, medication }: AsNeededSectionProps & { medic
 
 export const AsNeededSection = memo(function AsNeededSection(props: AsNeededSectionProps): ReactElement | null {
   const today = useToday();
-  const medications = listMedications(props.data).filter((medication) => {
+  const medications = listActiveMedications(props.data, today).filter((medication) => {
     const { repeat, startDate } = getCurrentSchedule(medication);
-    return repeat === 'asNeeded' && startDate <= today && getMedicationStatus(medication, today) === 'active';
+    return repeat === 'asNeeded' && startDate <= today;
   });
   if (medications.length === 0) return null;
   return (

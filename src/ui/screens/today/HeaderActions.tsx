@@ -6,10 +6,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { formatCount } from '../../../domain/format';
 import { listMembers, type HouseholdData } from '../../../domain/householdData';
-import { getHistoryWindow } from '../../../domain/plans';
 import type { LocalDate } from '../../../domain/time';
 import { MemberAvatar } from '../../components';
-import { useClient, useHouseholdSelector, usePlan, useToday } from '../../hooks';
+import { useClient, useHistoryWindow, useHouseholdSelector } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { IconButton, Pressable, Row, Text } from '../../primitives';
 import { createStyles, radii, sizes, spacing } from '../../theme';
@@ -30,7 +29,7 @@ export const HeaderActions = memo(function HeaderActions({
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const { dateTimePicker } = useClient().dependencies;
-  const { startDate, endDate } = getHistoryWindow(usePlan(), useToday());
+  const { startDate, endDate } = useHistoryWindow();
   const members = useHouseholdSelector(useShallow((data: HouseholdData) => listMembers(data)));
   const visibleMembers = members.length > MAX_AVATAR_COUNT ? members.slice(0, MAX_AVATAR_COUNT - 1) : members;
 

@@ -4,10 +4,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { formatCount } from '../../../domain/format';
 import { useAppState } from '../../hooks';
-import { Icon, Row, Stack, Text } from '../../primitives';
+import { Icon, Row, Stack, Text, useAnnouncement } from '../../primitives';
 
 /** A change that syncs within this time shows no banner, which would otherwise flash on every tap. */
 const SYNC_GRACE_MS = 1500;
+const OFFLINE_TEXT = "You're offline";
 
 export function useIsSyncBannerVisible(): boolean {
   const isOffline = useAppState((state) => state.isOffline);
@@ -29,12 +30,13 @@ export function useIsSyncBannerVisible(): boolean {
 export function SyncBanner(): ReactElement {
   const isOffline = useAppState((state) => state.isOffline);
   const changeCount = useAppState(({ pendingChanges }) => pendingChanges.length);
+  useAnnouncement(isOffline ? OFFLINE_TEXT : null);
   return (
-    <Row aria-live="polite">
+    <Row>
       <Icon icon={isOffline ? CloudOff : CloudUpload} color={isOffline ? 'warning' : 'accent'} />
       <Stack flex gap="none">
         <Row gap="none" justify="space-between" wrap>
-          {isOffline && <Text variant="secondaryStrong">{"You're offline"}</Text>}
+          {isOffline && <Text variant="secondaryStrong">{OFFLINE_TEXT}</Text>}
           {changeCount > 0 && (
             <Text variant="secondaryStrong" color={isOffline ? 'warning' : 'text'}>
               {`${formatCount(changeCount, 'change')} waiting`}

@@ -4,9 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { AppState } from '../../../data/appState';
 import { listMedications, listPets, type HouseholdData } from '../../../domain/householdData';
-import { getHistoryWindow } from '../../../domain/plans';
 import { countDaysBetween, getLocalDate, type LocalDate } from '../../../domain/time';
-import { useAppState, useFormatter, useHouseholdData, usePlan } from '../../hooks';
+import { useAppState, useFormatter, useHistoryWindow, useHouseholdData } from '../../hooks';
 import { LoadingState, TabScreen } from '../../primitives';
 import { describeDay } from '../../text';
 import { AsNeededSection } from './AsNeededSection';
@@ -23,7 +22,7 @@ import { WeekStrip } from './WeekStrip';
 function useEarlierDate(today: LocalDate): [LocalDate | null, (date: LocalDate) => void] {
   const [selection, setSelection] = useState<{ date: LocalDate; today: LocalDate } | null>(null);
   const selectDate = useCallback((date: LocalDate) => setSelection({ date, today }), [today]);
-  const { startDate } = getHistoryWindow(usePlan(), today);
+  const { startDate } = useHistoryWindow();
   const isEarlier = selection?.today === today && selection.date >= startDate && selection.date < today;
   return [isEarlier ? selection.date : null, selectDate];
 }

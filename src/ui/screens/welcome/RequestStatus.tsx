@@ -1,10 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement } from 'react';
 
-import { Banner, type BannerProps } from '../../primitives';
+import { Banner, useAnnouncement, type BannerProps } from '../../primitives';
 import { getFailureMessage } from '../../text';
 import type { SignInRequest } from './useSignInRequest';
 
@@ -32,11 +31,7 @@ function getBanner({ isSlow, failureReason, retry }: SignInRequest): BannerProps
 /** Says that the request is slow, or why it failed. */
 export function RequestStatus({ request }: { request: SignInRequest }): ReactElement | null {
   const banner = getBanner(request);
-  const title = banner?.title;
-
-  useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(banner?.title);
 
   return banner && <Banner {...banner} />;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { emailSchema } from '../../../domain/household';
 import { useAppState, useClient } from '../../hooks';
@@ -48,8 +49,11 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
       if (await confirmAccountChange(email)) onValid(email);
     })();
 
-  const sendCode = (email: string): void =>
+  const sendCode = (email: string): void => {
+    // Android reports a keyboard only as it opens, so the code step would make no room for one that stays open.
+    Keyboard.dismiss();
     request.start({ kind: 'requestCode', send: () => client.requestCode(email), onSuccess: () => goToStep(email) });
+  };
 
   if (codeRecipient) {
     return <CodeStep email={codeRecipient} form={form} request={request} onBack={() => goToStep(null)} />;

@@ -9,14 +9,13 @@ import {
   getReferenceAmount,
   type MedicationValues,
 } from '../../../../domain/forms/medicationValues';
-import { listMedications } from '../../../../domain/householdData';
-import { getMedicationStatus, type MedicationForm } from '../../../../domain/medications/medication';
+import { listActiveMedications } from '../../../../domain/householdData';
+import { type MedicationForm } from '../../../../domain/medications/medication';
 import { formatStock } from '../../../../domain/medications/supplyText';
 import type { Pet } from '../../../../domain/pet';
 import { useFormatter, useHouseholdData, useToday } from '../../../hooks';
-import { Banner, Field, FormTextField, Section, SegmentedControl, SelectField } from '../../../primitives';
+import { Banner, Field, FieldRow, FormTextField, Section, SegmentedControl, SelectField } from '../../../primitives';
 import { ErrorAnchor } from './ErrorAnchor';
-import { FieldRow } from './FieldRow';
 import { useMedicationForm } from './useMedicationForm';
 
 const FORM_OPTIONS: { value: MedicationForm; label: string }[] = [
@@ -49,10 +48,10 @@ function StockEffectBanner({ initialValues }: { initialValues: MedicationValues 
 function useDuplicateHint(pet: Pet, medicationId: string | undefined, name: string): string | undefined {
   const today = useToday();
   // The list as the form opened, which never holds the medication that this form is saving.
-  const [medications] = useState(listMedications(useHouseholdData(), pet.id));
-  const duplicate = medications
-    .filter((other) => other.id !== medicationId && getMedicationStatus(other, today) === 'active')
-    .find((other) => other.name.toLowerCase() === name.trim().toLowerCase());
+  const [medications] = useState(listActiveMedications(useHouseholdData(), today, pet.id));
+  const duplicate = medications.find(
+    (other) => other.id !== medicationId && other.name.toLowerCase() === name.trim().toLowerCase(),
+  );
   return duplicate && `${pet.name} already has ${duplicate.name}. Each one gets its own doses and reminders.`;
 }
 

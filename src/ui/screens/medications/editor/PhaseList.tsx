@@ -8,11 +8,10 @@ import { LIMITS } from '../../../../domain/fields';
 import { parseMedicationValues } from '../../../../domain/forms/medicationForm';
 import { createPhaseValues, getDoseUnit, type PhaseValues } from '../../../../domain/forms/medicationValues';
 import { useFormatter } from '../../../hooks';
-import { Button, Card, FormTextField, IconButton, Row, SegmentedControl, Text } from '../../../primitives';
+import { Button, Card, FieldRow, FormTextField, IconButton, Row, SegmentedControl, Text } from '../../../primitives';
 import { sizes, spacing } from '../../../theme';
 import { TaperTimeline } from '../TaperTimeline';
 import { ErrorAnchor } from './ErrorAnchor';
-import { FieldRow } from './FieldRow';
 import { TimingFields } from './TimingFields';
 import { useMedicationForm } from './useMedicationForm';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Notice } from '../../../../data/appState';
 import type { HouseholdData } from '../../../../domain/householdData';
 import { LoggedStatus } from '../../../components';
-import { Banner, Card, Icon, Stack, Text } from '../../../primitives';
+import { Banner, Card, Icon, Stack, Text, useAnnouncement } from '../../../primitives';
 import { sizes } from '../../../theme';
 import type { TodayBanner } from './bannerContext';
 import { useBanners } from './useBanners';
@@ -36,6 +36,7 @@ export const BannerStack = memo(function BannerStack({ data, notices }: BannerSt
   const banners = useBanners(data, notices);
   const [choice, setChoice] = useState<{ key: string; firstKey: string } | null>(null);
   const [isShowingAll, setIsShowingAll] = useState(false);
+  useAnnouncement(banners.find(({ tone }) => tone === 'warning' || tone === 'danger')?.title);
   const firstKey = banners[0]?.key;
   if (firstKey === undefined) return null;
 

@@ -6,8 +6,8 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 
 import { getSupply } from '../../../../domain/doses/supply';
-import { getPlanUsage, listMedications } from '../../../../domain/householdData';
-import { getCurrentSchedule, getMedicationStatus, type Medication } from '../../../../domain/medications/medication';
+import { getPlanUsage, listActiveMedications } from '../../../../domain/householdData';
+import { getCurrentSchedule, type Medication } from '../../../../domain/medications/medication';
 import { isLowStock } from '../../../../domain/medications/stock';
 import { describeSupply, formatStock } from '../../../../domain/medications/supplyText';
 import { getExceededLimit, getPlan, type PlanLimit } from '../../../../domain/plans';
@@ -21,9 +21,8 @@ const LIMIT_NAMES: Record<PlanLimit, string> = {
   memberLimit: 'member',
 };
 
-function listActiveMedications({ data, nowMs, formatter }: BannerContext): Medication[] {
-  const today = getLocalDate(nowMs, formatter.timeZone);
-  return listMedications(data).filter((medication) => getMedicationStatus(medication, today) === 'active');
+function listCurrentMedications({ data, nowMs, formatter }: BannerContext): Medication[] {
+  return listActiveMedications(data, getLocalDate(nowMs, formatter.timeZone));
 }
 
 export function getSessionBanner({ isSessionExpired, navigation }: BannerContext): TodayBanner | null {
@@ -41,7 +40,7 @@ export function getSessionBanner({ isSessionExpired, navigation }: BannerContext
 export function getPermissionBanner(context: BannerContext): TodayBanner | null {
   const { notificationPermission, navigation } = context;
   if (notificationPermission === 'granted') return null;
-  if (listActiveMedications(context).every((medication) => getCurrentSchedule(medication).repeat === 'asNeeded'))
+  if (listCurrentMedications(context).every((medication) => getCurrentSchedule(medication).repeat === 'asNeeded'))
     return null;
 
   if (notificationPermission === 'denied') {
@@ -66,7 +65,7 @@ export function getPermissionBanner(context: BannerContext): TodayBanner | null 
 export function listLowStockBanners(context: BannerContext): TodayBanner[] {
   const { data, nowMs, formatter, canEdit, navigation } = context;
   if (!getPlan(data.household, nowMs).hasRefillAlerts) return [];
-  return listActiveMedications(context)
+  return listCurrentMedications(context)
     .filter(isLowStock)
     .map((medication) => ({
       key: `lowStock/${medication.id}`,
@@ -105,7 +104,7 @@ export function getTimeZoneBanner(context: BannerContext): TodayBanner | null {
   const { data, nowMs, deviceTimeZone, navigation, dismissBanner } = context;
   const { timeZone, isTimeZonePinned } = data.household;
   if (getLocalTime(nowMs, timeZone) === getLocalTime(nowMs, deviceTimeZone)) return null;
-  if (listActiveMedications(context).length === 0) return null;
+  if (listCurrentMedications(context).length === 0) return null;
 
   const key = `timeZone/${timeZone}/${deviceTimeZone}`;
   const openTimeZone = (): void => {

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { getHistoryWindow } from '../../../domain/plans';
-import type { DateRange } from '../../../domain/time';
-import { usePlan, useToday } from '../../hooks';
+import { getHistoryWindow } from '../../domain/plans';
+import type { DateRange } from '../../domain/time';
+import { usePlan } from './useHousehold';
+import { useToday } from './useTime';
 
 /** Returns the dates that the plan shows. The result is stable until the day or the plan changes. */
 export function useHistoryWindow(): DateRange {

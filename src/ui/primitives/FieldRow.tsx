@@ -1,0 +1,23 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Row } from './Stack';
+
+const DEFAULT_FIELD_MIN_WIDTH = 112;
+
+interface FieldRowProps {
+  /** At the default text size. Yoga does not count a flexible child's text in a field's width, so it is explicit. */
+  fieldMinWidth?: number;
+  children: ReactNode;
+}
+
+/** Puts fields side by side, or under each other when the text is large. */
+export function FieldRow({ fieldMinWidth = DEFAULT_FIELD_MIN_WIDTH, children }: FieldRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: fieldMinWidth * fontScale };
+  return (
+    <Row align="flex-start" wrap>
+      {Children.map(children, (child) => child && <View style={fieldStyle}>{child}</View>)}
+    </Row>
+  );
+}
