@@ -71,10 +71,13 @@ async function endFaults(simulation: Simulation): Promise<void> {
 
 async function assertPhones({ phones }: Simulation, server: ServerDocuments): Promise<void> {
   for (const phone of phones) {
+    await phone.backend.waitForListeners();
     // An erasure that a storage error interrupted is finished at the next launch, which is checked below.
     await waitUntil(() => phone.hasLeftHousehold || assertPhoneMatchesServer(phone, server));
     await waitUntil(() => assertReminders(phone, server));
 
+    // A listener that is retrying after a failed write has its documents in memory before they are in storage.
+    await phone.backend.waitForListeners();
     await setImmediate();
     await phone.goOffline();
     await phone.restart();
