@@ -40,7 +40,10 @@ export class HouseholdSession {
     this.storage = new HouseholdStorage(storage, getHouseholdPrefix(user));
     this.preferences = new StoredRecord(this.storage, HOUSEHOLD_PREFERENCES_KEY, DEFAULT_HOUSEHOLD_PREFERENCES);
     this.selectView = createViewSelector(user.id);
-    this.queue = new ChangeQueue(this.storage, () => this.publish());
+    this.queue = new ChangeQueue(this.storage, () => {
+      this.publish();
+      void this.loadRequiredHistory();
+    });
     this.serverCopy = new ServerCopy({
       storage: this.storage,
       initialData: createInitialData(user, store.getState().deviceTimeZone),
@@ -64,7 +67,7 @@ export class HouseholdSession {
   async load(receivedDocuments: DocumentSet): Promise<void> {
     await Promise.all([this.queue.open(), this.serverCopy.open(), this.preferences.load(householdPreferencesSchema)]);
     await this.serverCopy.loadHistory(this.listRequiredMonths());
-    await this.serverCopy.loadHistory(this.serverCopy.listLastGivenPartitions());
+    await this.serverCopy.loadHistory(this.serverCopy.listLastGivenPartitions(this.getView()));
     // The first sync fetches these documents again if they cannot be stored now.
     await isFulfilled(this.serverCopy.receive(receivedDocuments));
   }
@@ -112,15 +115,19 @@ export class HouseholdSession {
     return getLocalDate(this.store.getState().nowMs, this.getTimeZone());
   }
 
-  /** The search for launch months is repeated only for a new date, zone or schedule, and not for each stock change. */
+  /**
+   * Uses the view, because a pending edit can make Today show an earlier month's dose. The search for launch months is
+   * repeated only for a new date, zone or schedule, and not for each stock change.
+   */
   private listRequiredMonths(): Month[] {
-    const scheduleKeys = Object.values(this.serverCopy.data.medications).map(
+    const view = this.getView();
+    const scheduleKeys = Object.values(view.medications).map(
       ({ scheduleVersions }) => `${scheduleVersions.length}/${scheduleVersions.at(-1)?.effectiveFrom.instantMs}`,
     );
-    const petCount = Object.keys(this.serverCopy.data.pets).length;
+    const petCount = Object.keys(view.pets).length;
     const cacheKey = [this.getToday(), this.getTimeZone(), petCount, ...scheduleKeys].join();
     if (this.launchMonths?.cacheKey !== cacheKey) {
-      this.launchMonths = { cacheKey, months: this.serverCopy.listLaunchMonths() };
+      this.launchMonths = { cacheKey, months: this.serverCopy.listLaunchMonths(view) };
     }
     const pendingMonths = this.queue.changes.flatMap(({ months }) => months);
     return union(this.launchMonths.months, pendingMonths);
@@ -128,8 +135,8 @@ export class HouseholdSession {
 
   /** After a read error, the next `refresh` tries again, which is within a minute. */
   private async loadRequiredHistory(): Promise<void> {
-    if (this.isLoadingHistory) return;
-    const partitions = [...this.listRequiredMonths(), ...this.serverCopy.listLastGivenPartitions()];
+    if (!this.isOpen || this.isLoadingHistory) return;
+    const partitions = [...this.listRequiredMonths(), ...this.serverCopy.listLastGivenPartitions(this.getView())];
     if (this.serverCopy.isLoaded(partitions)) return;
     this.isLoadingHistory = true;
     const isSuccess = await isFulfilled(this.serverCopy.loadHistory(partitions));

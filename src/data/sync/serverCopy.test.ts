@@ -5,11 +5,27 @@ import {
   stopTestClients,
   type TestClient,
 } from '../../../dev/testing/createTestClient';
-import { commitLog, getDose } from '../../../dev/testing/doseFixtures';
-import { buildHouseholdData, buildLogDraft, parseInstant } from '../../../dev/testing/fixtures';
-import { advanceTime, getView, getViewDose, MORNING, NOW_MS, setUpSync } from '../../../dev/testing/syncFixtures';
+import { commitLog, commitScheduleEdit, getDose } from '../../../dev/testing/doseFixtures';
+import {
+  buildHouseholdData,
+  buildLogDraft,
+  buildMedication,
+  parseInstant,
+  TIME_ZONE,
+} from '../../../dev/testing/fixtures';
+import {
+  advanceTime,
+  getView,
+  getViewDose,
+  MORNING,
+  NOW_MS,
+  OFFLINE_ERROR,
+  setUpSync,
+} from '../../../dev/testing/syncFixtures';
 import { findLastGivenEntry } from '../../domain/doses/dose';
+import { getTodayView } from '../../domain/doses/today';
 import { listPets } from '../../domain/householdData';
+import { getEffectiveFrom } from '../../domain/medications/medication';
 import { PHOTO_URI_PREFIX } from '../../domain/pet';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 
@@ -52,6 +68,27 @@ describe('loaded months', () => {
     await advanceTime();
 
     expect(findLastGivenEntry(getView(client), 'medication-1')?.date).toBe('2027-01-10');
+  });
+
+  it('loads the previous dose of a monthly medication that is resumed offline', async () => {
+    const medication = buildMedication({}, { repeat: 'monthly', everyN: 1, startDate: '2027-01-20' });
+    const data = buildHouseholdData({ medications: [medication] });
+    const givenData = commitLog(data, getDose(data, '2027-02-20 19:00'), '2027-02-20 19:00');
+    const { client, call } = await setUpSync(commitScheduleEdit(givenData, '2027-02-25 12:00', { active: false }));
+    call.mockRejectedValue(OFFLINE_ERROR);
+    const listOverdueDoses = (phone: TestClient) => getTodayView(getView(phone), NOW_MS, TIME_ZONE).carriedOverDoses;
+
+    await client.submitChange({
+      type: 'updateMedication',
+      medicationId: medication.id,
+      fields: {},
+      schedule: { active: true },
+      effectiveFrom: getEffectiveFrom(NOW_MS, TIME_ZONE),
+    });
+    await advanceTime();
+
+    expect(listOverdueDoses(client)).toEqual([]);
+    expect(listOverdueDoses(await restartTestClient(client))).toEqual([]);
   });
 
   it('loads the next month as the date approaches it', async () => {

@@ -71,15 +71,15 @@ export class ServerCopy {
     this.options.onChange();
   }
 
-  /** Returns the months that Today and the reminders need. */
-  listLaunchMonths(): Month[] {
-    return listLaunchMonths(this.data, this.options.getToday(), this.options.getTimeZone());
+  /** Returns the months that Today and the reminders need for the schedules in `data`. */
+  listLaunchMonths(data = this.data): Month[] {
+    return listLaunchMonths(data, this.options.getToday(), this.options.getTimeZone());
   }
 
-  /** Returns the partition that holds the last Given of each active medication. */
-  listLastGivenPartitions(): Partition[] {
+  /** Returns the partition that holds the last Given of each active medication in `data`. */
+  listLastGivenPartitions(data: HouseholdData): Partition[] {
     const today = this.options.getToday();
-    return listMedications(this.data).flatMap((medication) => {
+    return listMedications(data).flatMap((medication) => {
       const month = this.documentStore.findLastGivenMonth(medication.petId, medication.id);
       const isNeeded =
         month && !this.loadedMonths.includes(month) && getMedicationStatus(medication, today) === 'active';
