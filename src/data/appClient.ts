@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { CallableResponses } from '../domain/api';
-import type { ChangeDraft } from '../domain/changes/change';
-import type { ConflictAnswer, DoseAction, DoseEntry, DoseReport, DoseSlot } from '../domain/doses/doseEntry';
+import type { ChangeDraft, LogAnswer } from '../domain/changes/change';
+import type { DoseAction, DoseEntry, DoseReport, DoseSlot } from '../domain/doses/doseEntry';
 import type { RefusalReason } from '../domain/refusal';
 import type { DateRange } from '../domain/time';
 import type { AppState, HouseholdPreferences, Preferences } from './appState';
@@ -19,8 +19,7 @@ export type SubmitResult = ActionResult<{ changeId: string }>;
 
 /** The defaults are the current time, the planned amount and no note. */
 export interface LogDoseOptions extends Partial<Omit<DoseReport, 'action'>> {
-  /** `givenToo` for "I gave it" and "I gave it too" on a dose that has another entry. */
-  answer?: ConflictAnswer;
+  answer?: LogAnswer;
   /** Makes the call idempotent, for a notification action that the OS can deliver more than once. */
   changeId?: string;
 }

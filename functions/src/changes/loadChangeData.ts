@@ -2,6 +2,7 @@ import { uniq, uniqBy } from 'es-toolkit/array';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { Change, ChangeType } from '../../../src/domain/changes/change';
+import { isDoseChange } from '../../../src/domain/changes/doseChanges';
 import { getMembershipId } from '../../../src/domain/household';
 import {
   createHouseholdData,
@@ -56,9 +57,7 @@ export function listAddressedPaths(change: Change): string[] {
 
 async function fetchDoseEntries(householdId: string, changes: Change[]): Promise<DocumentSet> {
   const filters = uniqBy(
-    changes
-      .filter((change) => 'doseTimeId' in change)
-      .map(({ medicationId, date }) => ({ householdId, medicationId, date })),
+    changes.filter(isDoseChange).map(({ medicationId, date }) => ({ householdId, medicationId, date })),
     ({ medicationId, date }) => `${medicationId}_${date}`,
   );
   if (filters.length === 0) return {};

@@ -4,8 +4,10 @@ import {
   advanceTime,
   EVENING,
   getViewDose,
+  getViewStock,
   listPendingTypes,
   NOW_MS,
+  OFFLINE_ERROR,
   REFILL,
   setUpSync,
   type SyncSetup,
@@ -75,4 +77,28 @@ describe('a change that keeps failing', () => {
 
     expect(listPendingTypes(setup)).toEqual(['createMedication', 'logDose']);
   });
+});
+
+it('sends a stock count before a later log when the network returns during a request', async () => {
+  const { client, call, callServer } = await setUpSync();
+  call.mockRejectedValue(OFFLINE_ERROR);
+  await client.submitChange({
+    type: 'updateMedication',
+    medicationId: 'medication-1',
+    fields: { stockCount: 30 },
+    schedule: {},
+    effectiveFrom: getEffectiveFrom(NOW_MS, 'America/New_York'),
+  });
+  await advanceTime(MINUTE_MS);
+  client.dependencies.network.setConnected(false);
+  call.mockImplementation(() => new Promise(() => undefined));
+  await client.logDose(getViewDose(client), 'given');
+  await advanceTime();
+
+  call.mockImplementation(callServer);
+  client.dependencies.network.setConnected(true);
+  await advanceTime();
+
+  expect(client.store.getState().pendingChanges).toEqual([]);
+  expect(getViewStock(client)).toBe(28);
 });

@@ -2,10 +2,10 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import type { Change } from '../../domain/changes/change';
+import { isDoseChange } from '../../domain/changes/doseChanges';
 import { getDoseKey } from '../../domain/doses/doseEntry';
 import { LIMITS } from '../../domain/fields';
 import type { PendingChange } from '../appState';
-import { isDoseChange } from './changeKinds';
 
 /** Holds two photos, so that a request finishes within its timeout on a slow connection. */
 const MAX_BATCH_LENGTH = 200_000;

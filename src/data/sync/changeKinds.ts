@@ -1,10 +1,6 @@
 import type { Change } from '../../domain/changes/change';
-import type { DoseChange } from '../../domain/changes/doseChanges';
+import { isDoseChange } from '../../domain/changes/doseChanges';
 import type { CollectionName } from '../../domain/householdData';
-
-export function isDoseChange(change: Change): change is DoseChange {
-  return 'doseTimeId' in change;
-}
 
 export function getChangeEntity(change: Change): CollectionName {
   if (isDoseChange(change)) return 'doseLogs';

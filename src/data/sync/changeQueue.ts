@@ -1,13 +1,14 @@
 import { unionBy } from 'es-toolkit/array/unionBy';
 
 import type { Change } from '../../domain/changes/change';
+import { isDoseChange } from '../../domain/changes/doseChanges';
 import type { Month } from '../../domain/time';
 import type { Notice } from '../appState';
 import type { KeyValueStorage } from '../dependencies';
 import { isFulfilled } from '../promises';
 import { QUEUE_KEY } from '../storage/keys';
 import { StoredRecord } from '../storage/records';
-import { getChangeEntity, isDoseChange } from './changeKinds';
+import { getChangeEntity } from './changeKinds';
 import { type QueuedChange, type QueueRecord, queueRecordSchema } from './queueRecord';
 
 /** Android writes a value over 2 MB but cannot read it back. Photos stop earlier, which leaves room for dose logs. */

@@ -33,7 +33,7 @@ function listRetainedMonths(today: LocalDate): Month[] {
   return listMonths({ startDate: addDays(today, -RETENTION_DAYS), endDate: today });
 }
 
-export function getOldestRetainedMonth(today: LocalDate): Month {
+function getOldestRetainedMonth(today: LocalDate): Month {
   return getMonth(addDays(today, -RETENTION_DAYS));
 }
 

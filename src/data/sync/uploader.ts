@@ -79,6 +79,8 @@ export class Uploader {
     const { queue } = this.options;
     while (queue.storedChanges.length > 0) {
       if (await this.send(selectBatch(queue.storedChanges))) continue;
+      // After a network return the batch is tried again first, because the stock depends on the order of changes.
+      if (this.hasNewRequest) return false;
       const isolatedChange = selectIsolatedChange(queue.storedChanges);
       if (!isolatedChange || !(await this.send([isolatedChange]))) return false;
     }

@@ -4,12 +4,16 @@ import { getSlotId } from '../doses/slots';
 import { isLive } from '../fields';
 import type { DocumentSet } from '../householdData';
 import type { Medication } from '../medications/medication';
-import type { ChangeOfType } from './change';
+import type { Change, ChangeOfType } from './change';
 import { updateDoseStock } from './doseStock';
 import { finalizeMedication } from './medicationChanges';
 import { acceptChange, type ChangeContext, type ChangeOutcome, createDocumentFields, refuseChange } from './outcome';
 
-export type DoseChange = ChangeOfType<'logDose' | 'correctDose' | 'undoDose' | 'answerConflict'>;
+type DoseChange = ChangeOfType<'logDose' | 'correctDose' | 'undoDose' | 'answerConflict'>;
+
+export function isDoseChange(change: Change): change is DoseChange {
+  return 'doseTimeId' in change;
+}
 
 interface DoseContext extends ChangeContext {
   medication: Medication;
