@@ -152,6 +152,20 @@ describe('leaving the phone', () => {
     });
   });
 
+  it("sends the queue before it follows a join on the owner's other phone", async () => {
+    const { client, server, user, call, callServer } = await setUpSync();
+    call.mockRejectedValue(OFFLINE_ERROR);
+    await client.logDose(getViewDose(client), 'given');
+    await advanceTime();
+    call.mockImplementation(callServer);
+
+    server.setDocuments({ households: [NEW_HOUSEHOLD], users: [{ ...user, version: 2, householdId: 'household-2' }] });
+    await advanceTime();
+
+    expect(server.getData(HOUSEHOLD_ID).doseEntriesByDate['2027-03-08']).toHaveLength(1);
+    expect(getView(client).household).toEqual(NEW_HOUSEHOLD);
+  });
+
   it('discards a response that arrives after a household switch', async () => {
     const { client, server, user, call, callServer } = await setUpSync(undefined, MEMBER_ID);
     call.mockImplementation(async (name, request) => {

@@ -17,6 +17,7 @@ import { type DocumentSource, Subscription } from '../sync/subscription';
 import { HouseholdSession } from './householdSession';
 
 const SIGN_OUT_STEP_TIMEOUT_MS = 2000;
+const FINAL_UPLOAD_TIMEOUT_MS = 10_000;
 
 export interface SessionManagerOptions {
   dependencies: AppDependencies;
@@ -142,11 +143,21 @@ export class SessionManager {
     if (isSameUser && user.version <= currentUser.version) return this.session?.serverCopy.receive(documents);
 
     const isSameHousehold = isSameUser && currentUser.householdId === user.householdId;
-    if (isSameUser && !isSameHousehold && user.removedAt !== null) await this.storeRemovalNotice(user);
+    if (isSameUser && !isSameHousehold) {
+      await (user.removedAt === null ? this.uploadRemainingChanges() : this.storeRemovalNotice(user));
+    }
     await writeRecord(dependencies.storage, USER_KEY, user);
     if (!isSameHousehold) return this.openSession(user, documents);
     updateState(store, { user });
     await this.session?.serverCopy.receive(documents);
+  }
+
+  /** An owner who joined another household on a second phone keeps this one, so it still accepts the queue. */
+  private async uploadRemainingChanges(): Promise<void> {
+    const { session } = this;
+    if (!session?.queue.changes.length) return;
+    this.updateSyncEnabled();
+    await isFulfilled(withTimeout(() => session.uploader.retryNow(), FINAL_UPLOAD_TIMEOUT_MS));
   }
 
   /** Counts the changes that the server refused just before the removal was known, too. */
