@@ -183,6 +183,14 @@ describe('a dose that was logged today', () => {
     expect(describeDoses(saveForm(data, typedValues))).toEqual(['07:00 given', '19:00 due']);
   });
 
+  it('stays given when it was logged offline while its time was removed and added again', () => {
+    const data = buildData();
+    const offlineLog = buildChange(buildLogDraft(listDosesOnDate(data, TODAY, TIME_ZONE)[0]!), NOW_MS);
+    const editedData = saveForm(saveForm(data, { times: ['19:00'] }), { times: ['08:00', '19:00'] });
+
+    expect(describeDoses(commitChange(editedData, offlineLog))).toEqual(['07:00 given', '19:00 due']);
+  });
+
   it('does not absorb a remaining dose that moves near it', () => {
     const data = saveForm(saveForm(loggedDaily, { times: ['19:00'] }), { times: ['10:00'] });
 

@@ -1,6 +1,8 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { omit } from 'es-toolkit/object/omit';
 
 import { listDosesOnDate } from '../doses/dose';
+import { listSlots } from '../doses/slots';
 import type { HouseholdData } from '../householdData';
 import { assignDoseTimeIds } from '../medications/doseTimes';
 import { getCurrentSchedule, type Medication, type MedicationFields } from '../medications/medication';
@@ -40,14 +42,26 @@ function inheritDoseTimeIds(times: DoseTime[], previousTimes: DoseTime[], dayDos
   return assignDoseTimeIds([...assignedTimes.filter(isPrevious), ...removedDoses], localTimes);
 }
 
+/** Includes the doses that an edit removed today, because another member can have logged one offline. */
+function listTodayDoseTimes(medication: Medication, { data, today, timeZone }: EditContext): DoseTime[] {
+  const scheduleVersions = medication.scheduleVersions.filter(
+    ({ effectiveFrom }, index) => index === 0 || effectiveFrom.date < today,
+  );
+  const slots = [
+    ...listDosesOnDate(data, today, timeZone, { medicationId: medication.id }).filter(({ isAsNeeded }) => !isAsNeeded),
+    ...listSlots({ id: medication.id, scheduleVersions }, today, timeZone),
+  ];
+  return uniqBy(slots, ({ doseTimeId }) => doseTimeId)
+    .map(({ doseTimeId, time }) => ({ doseTimeId, time }))
+    .sort((first, second) => first.time.localeCompare(second.time));
+}
+
 /** Each taper phase inherits from the stored times of its date nearest to today. */
 function inheritDoseIdentity(schedule: Schedule, medication: Medication, context: EditContext): Schedule {
-  const { data, today, timeZone } = context;
+  const { today } = context;
   const storedSchedule = getCurrentSchedule(medication);
   const inheritOnDate = (times: DoseTime[], date: LocalDate): DoseTime[] => {
-    const dayDoses = listDosesOnDate(data, date, timeZone, { medicationId: medication.id })
-      .filter(({ isAsNeeded }) => date === today && !isAsNeeded)
-      .map(({ doseTimeId, time }) => ({ doseTimeId, time }));
+    const dayDoses = date === today ? listTodayDoseTimes(medication, context) : [];
     const previousTimes = (findNearestPhase(storedSchedule, date)?.phase ?? storedSchedule).times;
     return inheritDoseTimeIds(times, previousTimes, dayDoses);
   };
