@@ -12,8 +12,8 @@ import { lockHousehold } from '../households/lockHousehold';
 import { authenticateRequest, type IncomingRequest, validateRequest } from '../request';
 
 /**
- * Runs the next step of the deletion. Former and kept households come first. The current one and the user document go
- * together in the last step, so that after an interruption the user can still open the app and run it again.
+ * Runs the next step of the deletion. Former and kept households come first. The current one, the devices and the user
+ * document go together in the last step, so that after an interruption the user can still open the app and retry.
  */
 async function deleteUserChunk(transaction: Transaction, userId: string): Promise<'incomplete' | 'complete'> {
   const user = await readDocument(transaction, 'users', userId);
@@ -21,6 +21,8 @@ async function deleteUserChunk(transaction: Transaction, userId: string): Promis
   const memberships = await fetchDocuments(buildQuery('byUser', 'memberships', { userId }));
   const otherMembership = memberships.find(({ householdId }) => householdId !== user.householdId);
 
+  const userReference = getReference('users', userId);
+  const devices = await transaction.get(userReference.collection('devices').select());
   const household = await lockHousehold(transaction, otherMembership?.householdId ?? user.householdId);
   const hasOtherMembers = listMembers(household.data).some((member) => member.userId !== userId);
   const status = hasOtherMembers
@@ -28,7 +30,8 @@ async function deleteUserChunk(transaction: Transaction, userId: string): Promis
     : await deleteHouseholdChunk(transaction, household);
   if (status === 'incomplete' || otherMembership) return 'incomplete';
 
-  transaction.delete(getReference('users', userId));
+  for (const { ref } of devices.docs) transaction.delete(ref);
+  transaction.delete(userReference);
   return 'complete';
 }
 
@@ -37,8 +40,6 @@ export async function deleteAccount(request: IncomingRequest): Promise<CallableR
   validateRequest(REQUEST_SCHEMAS.deleteAccount, request);
 
   await repeatTransaction((transaction) => deleteUserChunk(transaction, userId));
-  const devices = getReference('users', userId).collection('devices');
-  await devices.firestore.recursiveDelete(devices);
   // Unlike `deleteUser`, it succeeds for a user who is already deleted.
   const { errors } = await getAuth().deleteUsers([userId]);
   if (errors[0]) throw errors[0].error;
