@@ -16,7 +16,7 @@ const CONTENT_COLORS = {
   danger: 'danger',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof CONTENT_COLORS;
+type ButtonVariant = keyof typeof CONTENT_COLORS;
 
 /** A labelled action that a banner, toast or state view renders as a button. */
 export interface ButtonAction {
@@ -61,7 +61,7 @@ interface IconButtonProps {
   icon: IconComponent;
   'aria-label': string;
   onPress: () => void;
-  variant?: 'quiet' | 'secondary' | 'tinted' | 'primary' | 'danger';
+  variant?: 'quiet' | 'secondary' | 'tinted';
   disabled?: boolean;
 }
 

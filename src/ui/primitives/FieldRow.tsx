@@ -6,7 +6,7 @@ import { Row } from './Stack';
 const DEFAULT_FIELD_MIN_WIDTH = 112;
 
 interface FieldRowProps {
-  /** At the default text size. Yoga does not count a flexible child's text in a field's width, so it is explicit. */
+  /** The width below which the fields stack, at the default text size. */
   fieldMinWidth?: number;
   children: ReactNode;
 }

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { radii, useTheme, type Tone, type ToneColors } from '../theme';
@@ -8,31 +8,18 @@ import { useToneColors } from './Icon';
 
 const BAR_HEIGHT = 6;
 
+/** Both indicators are hidden from screen readers, so nearby text must state the value. */
 interface ProgressProps {
   /** Clamped to [0, 1]. */
   fraction: number;
   tone?: Tone | ToneColors;
-  /** Omit it when nearby text states the value: the indicator is then hidden from screen readers. */
-  'aria-label'?: string;
-}
-
-function getAccessibilityProps({ fraction, 'aria-label': label }: ProgressProps): ViewProps {
-  if (!label) return { 'aria-hidden': true };
-  return {
-    accessible: true,
-    role: 'progressbar',
-    'aria-label': label,
-    'aria-valuemin': 0,
-    'aria-valuemax': 100,
-    'aria-valuenow': Math.round(clamp(fraction, 0, 1) * 100),
-  };
 }
 
 export function ProgressBar(props: ProgressProps): ReactElement {
   const { colors } = useTheme();
   const { foreground } = useToneColors(props.tone ?? 'accent');
   return (
-    <View {...getAccessibilityProps(props)} style={[styles.bar, { backgroundColor: colors.outline }]}>
+    <View aria-hidden style={[styles.bar, { backgroundColor: colors.outline }]}>
       <View style={[styles.bar, { width: `${clamp(props.fraction, 0, 1) * 100}%`, backgroundColor: foreground }]} />
     </View>
   );
@@ -50,7 +37,7 @@ export function ProgressRing({ size, strokeWidth = BAR_HEIGHT, children, ...prop
   const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View {...getAccessibilityProps(props)} style={[styles.ring, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.arc}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={tones.neutral.border} opacity={0.7} />

@@ -7,7 +7,7 @@ export const radii = { badge: 8, control: 12, card: 16, sheet: 24, full: 999 } a
 
 export const sizes = { touchTarget: 48, outline: 1, maxContentWidth: 600 } as const;
 
-export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
+export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24 } as const;
 export type IconSize = keyof typeof iconSizes;
 
 export const motion = { pressScale: 0.97, pressDurationMs: 120, fadeDurationMs: 300 } as const;

@@ -107,5 +107,6 @@ export function TemplatesScreen({ route }: ScreenProps<'Templates'>): ReactEleme
 
 const useStyles = createStyles(({ colors }) => ({
   activeCard: { borderColor: colors.accent },
-  title: { flexGrow: 1 },
+  // Yoga never wraps a row whose only flexible child both grows and shrinks.
+  title: { flexGrow: 1, flexShrink: 0 },
 }));

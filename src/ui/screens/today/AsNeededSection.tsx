@@ -68,5 +68,5 @@ export const AsNeededSection = memo(function AsNeededSection(props: AsNeededSect
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  summary: { flexGrow: 1, flexBasis: '60%' },
 });
