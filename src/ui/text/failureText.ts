@@ -31,6 +31,7 @@ const FAILURE_MESSAGES: Record<Exclude<FailureReason, PlanRestriction>, string> 
   householdFull: 'That household is full. Its owner can upgrade the plan to make room.',
   alreadyMember: "You're already a member of that household.",
   ownerHasMembers: 'You own a household that has other members. Remove them first.',
+  joinNeedsConfirmation: 'You already have a household. Sign in without the invite, then join from the Household tab.',
   receiptInvalid: "We couldn't verify that purchase, so your plan hasn't changed.",
   receiptInUse: 'That purchase belongs to another household.',
 };

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findDose, getDoseStatus, getLoggedAction, type Dose } from '../../../domain/doses/dose';
-import type { ConflictAnswer, DoseAction, DoseEntry, DoseReport } from '../../../domain/doses/doseEntry';
+import type { LogAnswer } from '../../../domain/changes/change';
+import type { DoseAction, DoseEntry, DoseReport } from '../../../domain/doses/doseEntry';
 import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import type { Pet } from '../../../domain/pet';
 import { LoggedStatus, PetAvatar } from '../../components';
@@ -34,7 +35,7 @@ import { useLogDose } from './useLogDose';
 interface FormState {
   initialReport: DoseReport;
   correctedEntry?: DoseEntry;
-  answer?: ConflictAnswer;
+  answer?: LogAnswer;
 }
 
 function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medication; pet: Pet }): ReactElement {
@@ -50,12 +51,14 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
   // A missed dose of an earlier day needs its real time: "now" would misstate when the pet last had it.
   const isPastDose = getDoseStatus({ ...dose, entries: [] }, useNowMs()) === 'missed' && dose.date < today;
   const isUnlogged = dose.entries.length === 0;
+  const isGiven = getLoggedAction(dose.entries) === 'given';
+  const addedEntryAnswer = isGiven ? 'givenToo' : 'givenAfterSkip';
   const createLogForm = (): FormState => ({
     initialReport: createGivenReport(
       dose.doseAmount,
       isPastDose ? dose.scheduledAt : client.dependencies.clock.getNowMs(),
     ),
-    answer: isUnlogged ? undefined : 'givenToo',
+    answer: isUnlogged ? undefined : addedEntryAnswer,
   });
   const [form, setForm] = useState(() => (isPastDose && isUnlogged ? createLogForm() : null));
 
@@ -114,13 +117,7 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
       <Button label="Log a different time or amount" variant="link" onPress={openLogForm} />
     </>
   ) : (
-    canAddEntry && (
-      <Button
-        label={getLoggedAction(dose.entries) === 'given' ? 'I gave it too' : 'I gave it'}
-        variant="secondary"
-        onPress={openLogForm}
-      />
-    )
+    canAddEntry && <Button label={isGiven ? 'I gave it too' : 'I gave it'} variant="secondary" onPress={openLogForm} />
   );
 
   return (

@@ -8,6 +8,7 @@ const INVITE_FAILURES: FailureReason[] = [
   'householdFull',
   'alreadyMember',
   'ownerHasMembers',
+  'joinNeedsConfirmation',
 ];
 
 /** Returns true when `reason` is about the invite, so that its message belongs beside the invite field. */

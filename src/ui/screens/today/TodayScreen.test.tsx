@@ -104,12 +104,13 @@ describe('logging', () => {
 describe('dose details', () => {
   it('counts a dose that one member skipped and another gave as given', async () => {
     const data = commitLog(baseData, morningDose, '2027-03-08 07:05', OWNER_ID, { action: 'skipped' });
-    await renderToday({ data, userId: MEMBER_ID });
+    const client = await renderToday({ data, userId: MEMBER_ID });
 
     await pressButton(/^Details: Insulin for Miso at 07:00/);
     await pressButton('I gave it');
     await pressButton('Save');
 
+    expect(client.store.getState().pendingChanges).toMatchObject([{ payload: { answer: 'givenAfterSkip' } }]);
     expect(screen.getByRole('button', { name: `Details: ${MORNING_DOSE}, 2 units, Given` })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Skipped by Ana at 07:05. Given by Ben at 08:02' })).toBeOnTheScreen();
   });
@@ -233,6 +234,15 @@ describe('banners', () => {
 
     expect(screen.getByText("Over the Free plan's pet limit")).toBeOnTheScreen();
     expect(screen.getByText('Given by Ana at 08:02')).toBeOnTheScreen();
+  });
+
+  it('does not mention a home time zone that this phone does not know', async () => {
+    const data = buildHouseholdData({ households: [buildHousehold({ timeZone: 'America/Unknown_City' })] });
+
+    await renderToday({ data });
+
+    expect(screen.getByRole('button', { name: `Given: ${MORNING_DOSE}` })).toBeOnTheScreen();
+    expect(screen.queryByText('This phone is in a different time zone')).toBeNull();
   });
 
   it('mentions a different time zone until it is dismissed', async () => {

@@ -109,7 +109,7 @@ export function CodeStep({ email, form, request, onBack }: CodeStepProps): React
 
       {isInviteVisible && (
         <Card>
-          <Text variant="bodyStrong">Your sign-in code is fine, but the invite isn&apos;t</Text>
+          <Text variant="bodyStrong">Your sign-in code is fine, but the invite can&apos;t be used</Text>
           <FormTextField
             control={form.control}
             name="inviteCode"

@@ -90,7 +90,7 @@ export function EmailStep({ form, request, isRenewal, onSendCode, onEnterCode }:
             rules={{ validate: validateOptionalInviteCode }}
             label="Invite code"
             placeholder="ABCD-2345"
-            hint="You'll join that household. If you already have pets in Dosetail, their reminders stop until you leave it."
+            hint="You'll join that household. If you already use Dosetail, sign in first and join from the Household tab."
             icon={Ticket}
             keypad="code"
             autoFocus={!hasInviteCode}

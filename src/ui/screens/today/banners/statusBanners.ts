@@ -11,7 +11,7 @@ import { getCurrentSchedule, type Medication } from '../../../../domain/medicati
 import { isLowStock } from '../../../../domain/medications/stock';
 import { describeSupply, formatStock } from '../../../../domain/medications/supplyText';
 import { getExceededLimit, getPlan, type PlanLimit } from '../../../../domain/plans';
-import { getLocalDate, getLocalTime } from '../../../../domain/time';
+import { getLocalDate, getLocalTime, isValidTimeZone } from '../../../../domain/time';
 import { TIER_NAMES } from '../../../text';
 import type { BannerContext, TodayBanner } from './bannerContext';
 
@@ -104,7 +104,7 @@ export function getTimeZoneBanner(context: BannerContext): TodayBanner | null {
   const { data, nowMs, deviceTimeZone, navigation, dismissBanner } = context;
   const { timeZone, isTimeZonePinned } = data.household;
   if (getLocalTime(nowMs, timeZone) === getLocalTime(nowMs, deviceTimeZone)) return null;
-  if (listCurrentMedications(context).length === 0) return null;
+  if (!isValidTimeZone(timeZone) || listCurrentMedications(context).length === 0) return null;
 
   const key = `timeZone/${timeZone}/${deviceTimeZone}`;
   const openTimeZone = (): void => {
