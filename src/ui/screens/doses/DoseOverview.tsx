@@ -61,5 +61,11 @@ export function DoseStatusBanner({ dose }: { dose: Dose }): ReactElement | null 
     const message = `${getAuthorName(data, otherEntry.byUserId)} hasn't said yet whether it was the same dose.`;
     return <Banner {...warning} title="Logged twice" message={message} />;
   }
-  return <Banner {...warning} title="Given twice" message="Each dose counts in the history and the stock." />;
+  return (
+    <Banner
+      {...warning}
+      title="Given twice"
+      message="Each dose counts in the history and the stock. If you're worried, call your vet."
+    />
+  );
 }

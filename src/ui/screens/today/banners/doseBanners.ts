@@ -14,15 +14,19 @@ import {
 import { describeConflict } from '../../../../domain/doses/doseText';
 import { RECENT_DAY_COUNT } from '../../../../domain/doses/today';
 import { formatCount } from '../../../../domain/format';
-import { getAuthorName, type HouseholdData } from '../../../../domain/householdData';
+import { getAuthorName } from '../../../../domain/householdData';
 import { isPlanRestriction } from '../../../../domain/refusal';
-import { DAY_MS } from '../../../../domain/time';
-import { describeChange, getFailureMessage } from '../../../text';
+import { DAY_MS, getLocalDate } from '../../../../domain/time';
+import { describeChange, describeDay, getFailureMessage } from '../../../text';
 import { findConflictNotice } from '../../doses/useConflictActions';
 import type { BannerContext, TodayBanner } from './bannerContext';
 
-function describeSubject({ medications, pets }: HouseholdData, entry: DoseEntry): string {
-  return `${medications[entry.medicationId]?.name ?? 'A medication'} for ${pets[entry.petId]?.name ?? 'a pet'}`;
+/** Includes `entry.date` unless it is today, because the banner's times would otherwise read as today's dose. */
+function describeSubject({ data, nowMs, formatter }: BannerContext, entry: DoseEntry): string {
+  const medicationName = data.medications[entry.medicationId]?.name ?? 'A medication';
+  const subject = `${medicationName} for ${data.pets[entry.petId]?.name ?? 'a pet'}`;
+  const today = getLocalDate(nowMs, formatter.timeZone);
+  return entry.date === today ? subject : `${subject} (${describeDay(entry.date, today, formatter)})`;
 }
 
 /** Returns the second Givens to show: the user's own until answered, and other members' for a week. */
@@ -43,7 +47,7 @@ function createDuplicateBanner(context: BannerContext, entry: DoseEntry): TodayB
     key,
     tone: 'warning',
     icon: TriangleAlert,
-    title: `${entry.answer === null ? 'Logged' : 'Given'} twice: ${describeSubject(data, entry)}`,
+    title: `${entry.answer === null ? 'Logged' : 'Given'} twice: ${describeSubject(context, entry)}`,
     entries: listGivenEntries(listDoseEntries(data, entry)),
   } as const;
 
@@ -57,14 +61,12 @@ function createDuplicateBanner(context: BannerContext, entry: DoseEntry): TodayB
   const message =
     entry.answer === null
       ? `${authorName} hasn't said yet whether it was the same dose.`
-      : `${authorName} gave this dose too.`;
+      : `${authorName} gave this dose too. If you're worried, call your vet.`;
   return { ...banner, message, onDismiss: () => context.dismissBanner(key) };
 }
 
-function createNoticeBanner(
-  { data, formatter, navigation, dismissNotice }: BannerContext,
-  notice: Notice,
-): TodayBanner {
+function createNoticeBanner(context: BannerContext, notice: Notice): TodayBanner {
+  const { data, formatter, navigation, dismissNotice } = context;
   const banner = { key: notice.id, onDismiss: () => dismissNotice(notice.id) };
   switch (notice.kind) {
     case 'conflict': {
@@ -75,7 +77,7 @@ function createNoticeBanner(
         tone: 'warning',
         icon: Info,
         title: describeConflict(data, storedLog, formatter),
-        message: `${describeSubject(data, storedLog)} was logged before your entry arrived.`,
+        message: `${describeSubject(context, storedLog)} was logged before your entry arrived.`,
         actions: [{ label: 'See the dose', onPress: openDose }],
       };
     }
