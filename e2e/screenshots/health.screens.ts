@@ -9,7 +9,7 @@ import {
   test,
   TEST_DATE,
 } from '../support';
-import { getButton, getTextbox, openPet, pressButtons, selectRadio } from '../support/pets';
+import { getButton, getTextbox, openPet, pressButtons, selectRadio, waitForHistory } from '../support/pets';
 
 const LONG_NAME = 'Sir Bartholomew Fluffington of Wimbledon';
 
@@ -43,9 +43,7 @@ test('health records of a year', async ({ openPhone }) => {
   const { owner } = await createTypicalHousehold({ historyDays: 365 }, dropOldDoses);
   const phone = await openPhone({ user: owner });
   await openPet(phone, 'Miso');
-  await phone.page.waitForFunction(() => window.dosetail.client.store.getState().isHistoryComplete, null, {
-    timeout: 120_000,
-  });
+  await waitForHistory(phone);
   await saveSection(phone, 'Log metric', 'health-sections');
 
   await pressButtons(phone, 'Glucose');

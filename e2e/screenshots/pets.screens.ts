@@ -7,6 +7,7 @@ import {
   pickLibraryPhoto,
   pressButtons,
   selectRadio,
+  waitForHistory,
 } from '../support/pets';
 
 const FULL_LENGTH = { isFullLength: true };
@@ -19,6 +20,7 @@ test('pets and medications of a typical household', async ({ openPhone }) => {
   await phone.openTab('Pets');
   await saveScreenshots(phone, 'pets-list');
   await pressButtons(phone, 'Bruno');
+  await waitForHistory(phone);
   await saveScreenshots(phone, 'pet-detail', FULL_LENGTH);
   await pressButtons(phone, 'Prednisolone');
   await saveScreenshots(phone, 'medication-taper', FULL_LENGTH);

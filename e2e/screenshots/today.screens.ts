@@ -19,6 +19,7 @@ test('a typical day', async ({ openPhone }) => {
   const { owner } = await createTypicalHousehold();
   const phone = await openPhone({ user: owner });
   const { page } = phone;
+  await page.getByRole('heading', { name: 'Next dose' }).waitFor();
   await saveScreenshots(phone, 'today');
   await saveScreenshots(phone, 'today-full', FULL_LENGTH);
 
@@ -80,6 +81,10 @@ test('a dose logged twice, and the end of the day', async ({ openPhone }) => {
   await saveScreenshots(ben, 'today-logged-twice');
   await getDoseButton(ben, 'Details', subject).click();
   await saveScreenshots(ben, 'dose-logged-twice');
+
+  await ben.page.getByRole('dialog').getByRole('button', { name: 'I gave it too' }).click();
+  await ana.page.getByText(/^Given twice:/).waitFor();
+  await saveScreenshots(ana, 'today-given-twice');
 
   await ana.page.getByRole('button', { name: /^Dismiss/ }).click();
   await ana.setClock(getTestInstantMs('22:30'));

@@ -3,6 +3,8 @@ import type { Locator } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../../dev/stack/service';
 import type { Phone } from './Phone';
 
+const HISTORY_TIMEOUT_MS = 120_000;
+
 /** Returns the visible button whose name is `name`, or starts with it and a comma. */
 export function getButton({ page }: Phone, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name}(,|$)`) });
@@ -27,6 +29,12 @@ export async function confirmDialog({ page }: Phone, name: string): Promise<void
 export async function openPet(phone: Phone, petName: string): Promise<void> {
   await phone.openTab('Pets');
   await pressButtons(phone, petName);
+}
+
+export async function waitForHistory({ page }: Phone): Promise<void> {
+  await page.waitForFunction(() => window.dosetail.client.store.getState().isHistoryComplete, null, {
+    timeout: HISTORY_TIMEOUT_MS,
+  });
 }
 
 export async function pickLibraryPhoto(phone: Phone): Promise<void> {

@@ -1,0 +1,80 @@
+import type { AppState } from '../../src/data/appState';
+import { createHousehold, type Phone, saveScreenshots, test } from '../support';
+import { getButton, getTextbox, openPet, pressButtons, waitForHistory } from '../support/pets';
+
+/** Sets a state that the app passes through too quickly to capture. */
+function setAppState(phone: Phone, state: Partial<AppState>): Promise<void> {
+  return phone.evaluate(({ client }, patch) => client.store.setState(patch), state);
+}
+
+test('tabs before the first sync', async ({ openPhone }) => {
+  const phone = await openPhone({ user: (await createHousehold()).owner });
+  await waitForHistory(phone);
+  await setAppState(phone, { isFirstSyncComplete: false });
+  await saveScreenshots(phone, 'today-loading');
+  await phone.openTab('Pets');
+  await saveScreenshots(phone, 'pets-loading');
+  await phone.openTab('Household');
+  await saveScreenshots(phone, 'household-loading');
+  await phone.setOffline(true);
+  await phone.openTab('Pets');
+  await setAppState(phone, { isFirstSyncComplete: false });
+  await saveScreenshots(phone, 'pets-first-sync-offline');
+});
+
+test('a member loses "Can edit" while an editor is open', async ({ openPhone }) => {
+  const { owner, member } = await createHousehold({ members: [{}, { canEdit: true }], pets: [{ medications: [{}] }] });
+  const ana = await openPhone({ user: owner });
+  const ben = await openPhone({ user: member });
+  const setCanEdit = (canEdit: boolean) =>
+    ana.evaluate(({ client }, grant) => client.setMemberCanEdit(grant.userId, grant.canEdit), {
+      userId: member.id,
+      canEdit,
+    });
+  await openPet(ben, 'Miso');
+  await pressButtons(ben, 'Edit pet');
+  await setCanEdit(false);
+  await ben.page.getByText('To save, ask the owner').waitFor();
+  await saveScreenshots(ben, 'pet-editor-read-only');
+
+  await setCanEdit(true);
+  await pressButtons(ben, 'Back', 'Insulin', 'Edit medication');
+  await getTextbox(ben, 'Amount').fill('3');
+  await setCanEdit(false);
+  await ben.page.getByText('To save, ask the owner').waitFor();
+  await saveScreenshots(ben, 'medication-editor-read-only');
+});
+
+test('a report that loads, fails and exports', async ({ openPhone }) => {
+  const { owner } = await createHousehold({ historyDays: 5, pets: [{ medications: [{}] }] });
+  const phone = await openPhone({ user: owner });
+  await waitForHistory(phone);
+  await openPet(phone, 'Miso');
+  await pressButtons(phone, 'Export report');
+  await setAppState(phone, { isHistoryComplete: false });
+  await saveScreenshots(phone, 'health-state-report-loading');
+  await setAppState(phone, { isHistoryComplete: true });
+
+  await phone.evaluate(({ client }) => {
+    client.dependencies.pdfExporter.sharePdf = () => Promise.reject(new Error('No space left on device'));
+  });
+  await pressButtons(phone, 'Export PDF');
+  await phone.page.getByText("The PDF couldn't be created").waitFor();
+  await saveScreenshots(phone, 'health-state-report-failed');
+
+  await phone.evaluate(({ client }) => {
+    client.dependencies.pdfExporter.sharePdf = () => new Promise(() => undefined);
+  });
+  await pressButtons(phone, 'Export PDF');
+  await getButton(phone, 'Preparing PDF…').waitFor();
+  await saveScreenshots(phone, 'health-state-report-exporting');
+});
+
+test('the error boundary', async ({ openPhone }) => {
+  const phone = await openPhone({ user: (await createHousehold()).owner });
+  await waitForHistory(phone);
+  // An invalid nowMs makes the date formatting on Today throw during render.
+  await setAppState(phone, { nowMs: Number.NaN });
+  await phone.page.getByText('Something went wrong').waitFor();
+  await saveScreenshots(phone, 'error-boundary');
+});
