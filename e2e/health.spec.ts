@@ -56,7 +56,7 @@ test(
     await openPet(phone, 'Miso');
     await pressButtons(phone, 'Export report');
     await expect(phone.page.getByText('1 given · 0 skipped · 58 not logged')).toBeVisible();
-    await getTextbox(phone, 'Question for your vet (optional)').fill('Is <2 units> enough?');
+    await getTextbox(phone, 'Question for your vet').fill('Is <2 units> enough?');
     await phone.setOffline(true);
     await pressButtons(phone, 'Export PDF');
 
@@ -66,7 +66,7 @@ test(
     expect(item.fileName).toBe(`Miso-report-${addDays(TEST_DATE, -29)}-to-${TEST_DATE}.pdf`);
     const [summary] = await readPdfPages(browser, item.html);
     expect(summary).toContain('Is <2 units> enough?');
-    expect(summary).toMatch(/Insulin 2 units daily .* 7:00 AM 1 0 58 0/);
+    expect(summary).toMatch(/Insulin 2 units twice daily .* 7:00\sAM 1 0 58 0/);
     expect(summary).toContain('4.35 kg');
   },
 );

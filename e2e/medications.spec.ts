@@ -31,7 +31,9 @@ test('offline edits of two members merge and keep the logged dose', async ({ ope
 
   await expect(getDoseRow(ana, 'Insulin for Miso at 7:00 AM')).toContainText('Given by Ben');
   await expect(getDoseRow(ana, 'Insulin for Miso at 9:00 AM')).toHaveCount(0);
-  await expect(ben.page.getByText('2.5 units daily at 9:00 AM and 7:00 PM', { exact: true }).last()).toBeVisible();
+  await expect(
+    ben.page.getByText('2.5 units twice daily at 9:00 AM and 7:00 PM', { exact: true }).last(),
+  ).toBeVisible();
   await expect(ben.page.getByText('38.5 units in stock').last()).toBeVisible();
 });
 
@@ -148,7 +150,7 @@ test('each phase of a taper has its own doses and reminders', { tag: '@taper' },
   await openPet(ben, 'Miso');
   await pressButtons(ben, 'Prednisolone');
   await expect(ben.page.getByTestId('taper-timeline')).toContainText(
-    /1 tablet daily at 8:00\sAM and 8:00\sPM.*Now.*1 tablet daily at 8:00\sAM.*0.5 tablet every 2 days at 8:00\sAM/,
+    /1 tablet twice daily at 8:00\sAM and 8:00\sPM.*Now.*1 tablet daily at 8:00\sAM.*0.5 tablet every 2 days at 8:00\sAM/,
   );
   await expect(ben.page.getByText('Enough for the course').last()).toBeVisible();
   const readReminder = (dayOffset: number) =>

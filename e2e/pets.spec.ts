@@ -21,7 +21,9 @@ test('the first pet leads to its medication and reminder, and reaches the other 
   await getTextbox(ana, 'Name').fill('Phenobarbital');
   await getTextbox(ana, 'Amount').fill('1½');
   await pressButtons(ana, 'Add a time');
-  await expect(ana.page.getByTestId('schedule-summary')).toContainText('1.5 tablets daily at 8:00 AM and 8:00 PM');
+  await expect(ana.page.getByTestId('schedule-summary')).toContainText(
+    '1.5 tablets twice daily at 8:00 AM and 8:00 PM',
+  );
   expect(await listAccessibilityViolations(ana)).toEqual([]);
   await pressButtons(ana, 'Save', 'Turn on reminders');
 

@@ -68,7 +68,7 @@ test('the printed report states the counts of a fixture', async ({ browser }) =>
   expect(summary).toContain('Miso <b>& Co');
   expect(summary).toContain('Mar 1, 2027 to Mar 10, 2027 (10 days)');
   expect(summary).toContain('Owner\'s question: Is 2 < 3 "units" fine?');
-  expect(summary).toContain('Insulin 2 units daily at 07:00 and 19:00 Mar 8, 2027, 07:00 11 2 6 1');
+  expect(summary).toContain('Insulin 2 units twice daily at 07:00 and 19:00 Mar 8, 2027, 07:00 11 2 6 1');
   expect(summary).toContain('Latest Average Lowest Highest\n200 mg/dL 200 mg/dL 90 mg/dL 310 mg/dL');
   expect(summary).toContain('Latest curve, Mar 5, 2027');
   expect(summary).toContain('4.5 kg −0.5 kg 4.5 kg 5 kg');

@@ -8,10 +8,10 @@ it('formats a time on a 24-hour clock', () => {
   expect(formatter.formatTime(parseInstant('2027-03-08 00:02'))).toBe('00:02');
 });
 
-it('formats a time on a 12-hour clock', () => {
+it('formats a time on a 12-hour clock, with a no-break space', () => {
   const twelveHourFormatter = createFormatter({ ...LOCALE, uses24HourClock: false }, TIME_ZONE);
 
-  expect(twelveHourFormatter.formatLocalTime('19:00')).toMatch(/^7:00\sPM$/);
+  expect(twelveHourFormatter.formatLocalTime('19:00')).toBe('7:00\u00a0PM');
 });
 
 it('formats a date without shifting it into the zone', () => {

@@ -35,9 +35,12 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** Units that take an `s` above 1. Any other unit is shown as typed. */
 const COUNTABLE_UNITS = ['tablet', 'capsule', 'unit', 'drop', 'chew', 'puff', 'sachet', 'pipette', 'scoop', 'dose'];
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export interface Formatter {
   locale: LocaleSettings;
   timeZone: string;
+  /** `07:00`, or `7:00 AM` with a no-break space. */
   formatLocalTime(localTime: LocalTime): string;
   formatTime(instantMs: number): string;
   formatDate(localDate: LocalDate, style: DateStyle): string;
@@ -63,7 +66,9 @@ export function createFormatter(locale: LocaleSettings, timeZone: string): Forma
     return memoize((localDate: LocalDate) => dateFormat.format(getWallClockMs(localDate)));
   });
 
-  const formatLocalTime = memoize((localTime: LocalTime) => timeFormat.format(getWallClockMs('2000-01-01', localTime)));
+  const formatLocalTime = memoize((localTime: LocalTime) =>
+    timeFormat.format(getWallClockMs('2000-01-01', localTime)).replace(/\s/g, NO_BREAK_SPACE),
+  );
   const formatTime = (instantMs: number): string => formatLocalTime(getLocalTime(instantMs, timeZone));
   const formatDate = (localDate: LocalDate, style: DateStyle): string => getDateFormatter(style)(localDate);
   const formatNumber = (value: number, maxDecimalPlaces = 4): string =>
@@ -78,11 +83,14 @@ export function createFormatter(locale: LocaleSettings, timeZone: string): Forma
     formatNumber,
     formatDateTime: (instantMs) =>
       `${formatDate(getLocalDate(instantMs, timeZone), 'short')}, ${formatTime(instantMs)}`,
-    formatAmount: (amount, unit) => {
-      const isPlural = COUNTABLE_UNITS.includes(unit) && (amount > 1 || amount === 0);
-      return `${formatNumber(amount)} ${unit}${isPlural ? 's' : ''}`;
-    },
+    formatAmount: (amount, unit) => `${formatNumber(amount)} ${formatUnit(amount, unit)}`,
   };
+}
+
+/** Returns `unit` in the singular or plural that `amount` needs. */
+export function formatUnit(amount: number, unit: string): string {
+  const isPlural = COUNTABLE_UNITS.includes(unit) && (amount > 1 || amount === 0);
+  return isPlural ? `${unit}s` : unit;
 }
 
 /** `1 change`, `2 changes`. Hermes has no `Intl.PluralRules`. */

@@ -162,7 +162,7 @@ export function parseMedicationValues(values: MedicationValues, decimalSeparator
     return quantity === null ? null : roundQuantity(quantity);
   };
 
-  const name = reader.readText('name', values.name, LIMITS.medicationNameLength, 'Enter the medication’s name.');
+  const name = reader.readText('name', values.name, LIMITS.medicationNameLength, "Enter the medication's name.");
   const nameIssueCount = issues.length;
   const schedule = readSchedule(reader, values);
   const isScheduleComplete = issues.length === nameIssueCount;

@@ -11,7 +11,7 @@ it('trims the name', () => {
 });
 
 it.each([
-  [{ name: '   ' }, 'Enter your pet’s name.'],
+  [{ name: '   ' }, "Enter your pet's name."],
   [{ name: 'a'.repeat(41) }, 'Use at most 40 characters.'],
   [{ birthDate: '2027-03-09' }, 'Choose a date that is not in the future.'],
 ])('refuses %j', (values, message) => {

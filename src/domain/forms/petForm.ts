@@ -22,7 +22,7 @@ export function createPetFormSchema(today: LocalDate): z.ZodType<PetFields, PetF
     name: z
       .string()
       .trim()
-      .min(1, 'Enter your pet’s name.')
+      .min(1, "Enter your pet's name.")
       .max(LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters.`),
     birthDate: petFieldsSchema.shape.birthDate.refine(
       (birthDate) => birthDate === null || birthDate <= today,

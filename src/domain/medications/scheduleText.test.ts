@@ -40,7 +40,9 @@ function buildEditedMedication(...edits: [string, Partial<Schedule>][]) {
 }
 
 it.each<[Partial<Schedule>, string]>([
-  [{}, '2 units daily at 07:00 and 19:00'],
+  [{}, '2 units twice daily at 07:00 and 19:00'],
+  [{ times: buildDoseTimes('06:00', '14:00', '22:00') }, '2 units 3 times daily at 06:00, 14:00 and 22:00'],
+  [{ repeat: 'everyN', everyN: 3 }, '2 units twice a day, every 3 days at 07:00 and 19:00'],
   [{ repeat: 'everyN', everyN: 3, times }, '2 units every 3 days at 08:00'],
   [{ repeat: 'weekdays', weekdays: [1, 3, 5], times }, '2 units every Mon, Wed and Fri at 08:00'],
   [{ repeat: 'monthly', everyN: 1, times }, '2 units monthly at 08:00'],

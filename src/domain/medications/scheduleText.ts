@@ -26,10 +26,19 @@ function describeRepeat({ repeat, everyN, weekdays }: Dosing, formatter: Formatt
   return `every ${joinWords(selectedDays.map(({ name }) => name))}`;
 }
 
-/** `daily at 07:00 and 19:00`, `every Mon and Thu at 08:00` */
+/** States the dose count, because `2 units daily at 07:00 and 19:00` can be read as 2 units in total. */
+function describeFrequency(dosing: Dosing, formatter: Formatter): string {
+  const repeatText = describeRepeat(dosing, formatter);
+  const timeCount = dosing.times.length;
+  if (timeCount < 2) return repeatText;
+  const countText = timeCount === 2 ? 'twice' : `${timeCount} times`;
+  return repeatText === 'daily' ? `${countText} daily` : `${countText} a day, ${repeatText}`;
+}
+
+/** `twice daily at 07:00 and 19:00`, `every Mon and Thu at 08:00` */
 export function describeTiming(dosing: Dosing, formatter: Formatter): string {
   const timeTexts = dosing.times.map(({ time }) => formatter.formatLocalTime(time));
-  return `${describeRepeat(dosing, formatter)} at ${joinWords(timeTexts)}`;
+  return `${describeFrequency(dosing, formatter)} at ${joinWords(timeTexts)}`;
 }
 
 /** `1 tablet daily at 08:00 for 5 days` */
@@ -42,7 +51,7 @@ function describeTaper({ phases, doseUnit }: Schedule, formatter: Formatter): st
   return `Taper: ${(phases ?? []).map((phase) => describePhase(phase, doseUnit, formatter)).join(', then ')}`;
 }
 
-/** `2 units daily at 07:00 and 19:00`. A taper lists every phase. Dates and `active` are not included. */
+/** `2 units twice daily at 07:00 and 19:00`. A taper lists every phase. Dates and `active` are not included. */
 export function describeSchedule(schedule: Schedule, formatter: Formatter): string {
   if (schedule.repeat === 'taper') return describeTaper(schedule, formatter);
   const amountText = formatter.formatAmount(schedule.doseAmount, schedule.doseUnit);

@@ -39,8 +39,8 @@ export function getGlucoseCurve(
   return { series, givenEntries };
 }
 
-/** `07:02 Insulin, 2 units` */
+/** `07:02 · Insulin, 2 units` */
 export function describeCurveDose(data: HouseholdData, entry: DoseEntry, formatter: Formatter): string {
   const name = data.medications[entry.medicationId]?.name ?? 'Medication';
-  return `${formatter.formatTime(entry.actedAt)} ${name}, ${formatter.formatAmount(entry.amount, entry.doseUnit)}`;
+  return `${formatter.formatTime(entry.actedAt)} · ${name}, ${formatter.formatAmount(entry.amount, entry.doseUnit)}`;
 }

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DoseEntry } from '../../domain/doses/doseEntry';
 import { describeEntry } from '../../domain/doses/doseText';
+import { NO_BREAK_SPACE } from '../../domain/format';
 import { useAppState, useFormatter, useHouseholdSelector } from '../hooks';
 import { Icon, Row, Text } from '../primitives';
 import { MemberAvatar } from './MemberAvatar';
 
 /** A line breaks before "at 08:02", not inside it. */
 const TIME_PREPOSITION = / (at|around) /g;
-const NO_BREAK_SPACE = '\u00A0';
 
 /** True while one of `entries`, or a later edit of it, is in the queue. */
 export function useHasUnsyncedEntry(entries: DoseEntry[]): boolean {

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type Tone, type ToneColors } from '../theme';
+import { sizes, spacing, useIsTextLarge, type Tone, type ToneColors } from '../theme';
 import { Card } from './Card';
 import { Icon, IconBadge, type IconComponent } from './Icon';
 import { Pressable } from './Pressable';
@@ -29,9 +29,10 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, value, icon, tone, leading, trailing, onPress, disabled } = props;
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isTextLarge && <IconBadge icon={icon} tone={tone} />)}
       <Stack flex gap="none">
         <View style={styles.titleLine}>
           <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>

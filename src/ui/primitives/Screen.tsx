@@ -11,6 +11,9 @@ import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
+/** The header does not scroll, so a larger title would leave little room above the keyboard. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface LayoutProps {
   /** Stays under the body and above the keyboard. */
   footer?: ReactNode;
@@ -73,7 +76,14 @@ export function Screen({ title, headerRight, onBack, ...props }: ScreenProps): R
   const header = title !== undefined && (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ChevronLeft} aria-label="Back" onPress={onBack ?? navigation.goBack} />
-      <Text variant="subheading" role="heading" align="center" numberOfLines={2} style={styles.headerTitle}>
+      <Text
+        variant="subheading"
+        role="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.headerTitle}
+      >
         {title}
       </Text>
       <View style={styles.headerSide}>{headerRight}</View>

@@ -138,6 +138,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   closeButton: { position: 'absolute', top: spacing.gutter, right: spacing.sm },
   body: { flexGrow: 0 },
-  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.lg },
 }));

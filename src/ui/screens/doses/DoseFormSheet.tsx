@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { DoseAction, DoseReport } from '../../../domain/doses/doseEntry';
+import { formatUnit } from '../../../domain/format';
 import { DateField, PICKER_FIELD_MIN_WIDTH, TimeField } from '../../components';
 import { useClient, useFormatter, useHistoryWindow } from '../../hooks';
 import {
@@ -102,7 +103,7 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
           name="amount"
           label="Amount"
           keypad="fraction"
-          suffix={doseUnit}
+          suffix={formatUnit(plannedAmount, doseUnit)}
           hint={`Planned: ${formatter.formatAmount(plannedAmount, doseUnit)}`}
         />
       )}

@@ -22,7 +22,7 @@ interface DayMark {
 }
 
 const LEGEND_MARKS = {
-  complete: { label: 'All given', icon: Check, tone: 'accent' },
+  complete: { label: 'All given', icon: Check, tone: 'success' },
   partial: { label: 'Some given', icon: Contrast, tone: 'warning' },
   missed: { label: 'None given', icon: X, tone: 'danger' },
 } satisfies Partial<Record<DayStatus, DayMark>>;

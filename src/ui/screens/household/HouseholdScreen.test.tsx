@@ -48,7 +48,7 @@ it('turns "Can edit" back off when the server is unreachable', async () => {
 it('tells an owner who is alone that leaving deletes the pets', async () => {
   await renderScreen('Household', undefined, { data: buildHouseholdData({ memberships: [buildMembership()] }) });
 
-  await pressButton('Leave household');
+  await pressButton('Leave household, Deletes it, with its pets and records');
 
   expect(screen.getByText(/the household is deleted, with 1 pet/)).toBeOnTheScreen();
 });

@@ -80,6 +80,7 @@ export function HouseholdScreen(): ReactElement {
             icon={DoorOpen}
             tone="danger"
             title="Leave household"
+            subtitle={isOwner ? 'Deletes it, with its pets and records' : undefined}
             trailing={isLeaving ? <ActivityIndicator aria-hidden color={colors.danger} /> : undefined}
             disabled={isLeaving}
             onPress={leaveHousehold}

@@ -38,7 +38,9 @@ it('keeps the remaining phases through a removal and a change of repeat rule', a
   await press('radio', 'Taper');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1/2');
-  expect(screen.getByTestId('schedule-summary')).toHaveTextContent(/0.5 unit daily at 07:00 and 19:00, phase 1 of 1/);
+  expect(screen.getByTestId('schedule-summary')).toHaveTextContent(
+    /0.5 unit twice daily at 07:00 and 19:00, phase 1 of 1/,
+  );
 });
 
 it('points out a medication that the pet already has', async () => {

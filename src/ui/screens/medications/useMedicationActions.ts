@@ -40,7 +40,7 @@ export function useMedicationActions({ id: medicationId, name }: Medication): Me
       const isConfirmed = await confirm({
         title: `Delete ${name}?`,
         message:
-          'Its schedule, stock, reminders and record of missed doses are removed for everyone. Logged doses stay in the history. This can’t be undone.',
+          "Its schedule, stock, reminders and record of missed doses are removed for everyone. Logged doses stay in the history. This can't be undone.",
         confirmLabel: 'Delete',
         destructive: true,
       });

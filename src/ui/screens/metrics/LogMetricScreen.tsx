@@ -69,7 +69,7 @@ function LogMetricSheet({ pet, initialType, metricId }: LogMetricSheetProps): Re
         <>
           <ValueInput key={type} control={control} type={type} />
           <RecordedAtInput control={control} />
-          <FormTextField control={control} name="note" label="Note (optional)" multiline />
+          <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         </>
       )}
       {storedMetric && (

@@ -54,9 +54,11 @@ export function MetricTile({ pet, type, petMetrics, emptyText }: MetricTileProps
         </Text>
       </Row>
       <Stack gap="none">
-        <Text variant="subheading" color={lastPoint ? 'text' : 'textSubtle'} tabular>
-          {valueText ?? '–'}
-        </Text>
+        {valueText && (
+          <Text variant="subheading" tabular>
+            {valueText}
+          </Text>
+        )}
         <Text variant="secondary">{detail}</Text>
       </Stack>
       {lastPoint && <Sparkline series={series} />}

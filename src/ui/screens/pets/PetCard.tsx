@@ -15,6 +15,7 @@ import { useFormatter, useHouseholdData, useNowMs, useToday } from '../../hooks'
 import type { RootNavigation } from '../../navigation/routes';
 import { Badge, Card, Icon, Row, Stack, Text } from '../../primitives';
 import { describeDay } from '../../text';
+import { useIsTextLarge } from '../../theme';
 import { UnsyncedBadge } from '../medications/UnsyncedBadge';
 import { PetCover } from './PetCover';
 
@@ -26,6 +27,7 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const formatter = useFormatter();
   const nowMs = useNowMs();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
 
   const medications = listActiveMedications(data, today, pet.id);
   const nextSlot = minBy(
@@ -55,7 +57,7 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
         </Row>
         {nextText && (
           <Row gap="sm">
-            <Icon icon={Clock} size="sm" color="accent" />
+            {!isTextLarge && <Icon icon={Clock} size="sm" color="accent" />}
             <Stack flex>
               <Text variant="secondaryStrong" tabular>
                 {nextText}

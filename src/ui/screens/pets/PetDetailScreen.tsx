@@ -54,7 +54,8 @@ function PetHeader({ pet }: { pet: Pet }): ReactElement {
   );
 }
 
-function VetSection({ petId }: { petId: string }): ReactElement {
+function VetSection({ pet }: { pet: Pet }): ReactElement {
+  const petId = pet.id;
   const navigation = useNavigation<RootNavigation>();
   const { hasConditionTemplates, hasReportExport } = usePlan();
   const getLockProps = (title: string, isAvailable: boolean): { trailing?: ReactElement; 'aria-label'?: string } =>
@@ -74,13 +75,15 @@ function VetSection({ petId }: { petId: string }): ReactElement {
           onPress={() => navigation.navigate('Report', { petId })}
           {...getLockProps('Export report', hasReportExport)}
         />
-        <ListRow
-          icon={Stethoscope}
-          title="Condition templates"
-          subtitle="Track what your vet asks for"
-          onPress={() => navigation.navigate('Templates', { petId })}
-          {...getLockProps('Condition templates', hasConditionTemplates)}
-        />
+        {pet.conditions.length === 0 && (
+          <ListRow
+            icon={Stethoscope}
+            title="Condition templates"
+            subtitle="Track what your vet asks for"
+            onPress={() => navigation.navigate('Templates', { petId })}
+            {...getLockProps('Condition templates', hasConditionTemplates)}
+          />
+        )}
       </ListGroup>
     </Section>
   );
@@ -102,7 +105,7 @@ export function PetDetailScreen({ route, navigation }: ScreenProps<'PetDetail'>)
           <MedicationList pet={pet} />
           <PetMetricsSection petId={petId} />
           <RecentHistorySection petId={petId} />
-          <VetSection petId={petId} />
+          <VetSection pet={pet} />
           <AccessBanner />
         </Screen>
       )}

@@ -40,6 +40,6 @@ it('keeps the typed name when a photo cannot be read', async () => {
 
   await pressButton('Library');
 
-  expect(await screen.findByText('That photo couldn’t be used')).toBeTruthy();
+  expect(await screen.findByText("That photo couldn't be used")).toBeTruthy();
   expect(await saveAndListChanges(client)).toEqual([{ name: 'Mochi' }]);
 });

@@ -27,7 +27,7 @@ import {
   useToast,
 } from '../../primitives';
 import { PetGuard } from '../history/PetGuard';
-import { AccessBanner } from './AccessBanner';
+import { AccessError } from './AccessBanner';
 import { PhotoField } from './PhotoField';
 
 const SPECIES_OPTIONS = [
@@ -50,7 +50,7 @@ function DeletePetButton({ pet }: { pet: Pet }): ReactElement {
   const deletePet = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: `Delete ${pet.name}?`,
-      message: `This erases ${pet.name}’s medications, reminders, dose history and health records for everyone in the household. It can’t be undone.`,
+      message: `This erases ${pet.name}'s medications, reminders, dose history and health records for everyone in the household. It can't be undone.`,
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -97,9 +97,13 @@ function PetEditor({ pet }: { pet: Pet | null }): ReactElement {
   return (
     <Screen
       title={pet ? 'Edit pet' : 'New pet'}
-      footer={<Button label="Save" loading={isRunning} disabled={!canEdit} onPress={handleSubmit(savePet)} />}
+      footer={
+        <>
+          <AccessError />
+          <Button label="Save" loading={isRunning} disabled={!canEdit} onPress={handleSubmit(savePet)} />
+        </>
+      }
     >
-      <AccessBanner />
       <PhotoField
         pet={{ species, photoUri, colorIndex }}
         onChange={(newPhotoUri) => setValue('photoUri', newPhotoUri, { shouldDirty: true })}

@@ -92,7 +92,7 @@ export function PhotoField({ pet, onChange }: PhotoFieldProps): ReactElement {
           tone="warning"
           icon={CameraOff}
           title="Camera access is off"
-          message="Choose a photo from your library, or allow the camera in your phone’s settings."
+          message="Choose a photo from your library, or allow the camera in your phone's settings."
           actions={[
             { label: 'Choose a photo', onPress: () => pickPhoto('library') },
             { label: 'Open settings', onPress: () => system.openSettings() },
@@ -103,7 +103,7 @@ export function PhotoField({ pet, onChange }: PhotoFieldProps): ReactElement {
         <Banner
           tone="warning"
           icon={ImageOff}
-          title="That photo couldn’t be used"
+          title="That photo couldn't be used"
           message="Try another one, or go on without a photo."
         />
       )}

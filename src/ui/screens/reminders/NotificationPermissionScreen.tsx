@@ -11,7 +11,7 @@ import { ReminderPreview } from './ReminderPreview';
 const BENEFITS = [
   { icon: Lock, title: 'Log from the lock screen', detail: 'Answer without opening the app.' },
   { icon: Repeat, title: 'One follow-up', detail: 'A second reminder if a dose is still not logged.' },
-  { icon: Users, title: 'Quiet once it’s given', detail: 'It stops once anyone’s log reaches this phone.' },
+  { icon: Users, title: "Quiet once it's given", detail: "It stops once anyone's log reaches this phone." },
 ];
 
 /** Explains reminders before the system prompt, which iOS shows only once. */
@@ -49,7 +49,7 @@ export function NotificationPermissionScreen(): ReactElement {
   return (
     <Sheet title="Get a reminder for each dose" footer={footer}>
       {isDenied && (
-        <Banner tone="warning" title="Notifications are blocked" message="Allow them in your phone’s settings." />
+        <Banner tone="warning" title="Notifications are blocked" message="Allow them in your phone's settings." />
       )}
       <ReminderPreview />
       {BENEFITS.map(({ icon, title, detail }) => (

@@ -30,7 +30,7 @@ export function PermissionStatus(): ReactElement {
         tone="warning"
         icon={BellOff}
         title="Reminders are off"
-        message="Allow notifications for Dosetail in your phone’s settings. You can still log doses in the app."
+        message="Allow notifications for Dosetail in your phone's settings. You can still log doses in the app."
         actions={[{ label: 'Open settings', onPress: () => void dependencies.system.openSettings() }]}
       />
     );
@@ -40,7 +40,7 @@ export function PermissionStatus(): ReactElement {
       <Banner
         icon={BellOff}
         title="Reminders are not set up"
-        message="This phone won’t remind you of a dose until you allow notifications."
+        message="This phone won't remind you of a dose until you allow notifications."
         actions={[{ label: 'Set up', onPress: () => navigation.navigate('NotificationPermission') }]}
       />
     );

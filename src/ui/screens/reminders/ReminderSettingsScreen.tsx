@@ -59,7 +59,7 @@ export function ReminderSettingsScreen(): ReactElement {
         />
         <Text variant="secondary">Snooze quiets only this phone, and logs nothing.</Text>
       </Section>
-      <Section title="If a dose isn’t logged">
+      <Section title="If a dose isn't logged">
         <ListGroup>
           <SwitchRow
             icon={Repeat}

@@ -7,7 +7,7 @@ it('keeps the question after a failed export, and exports once for a double tap'
   const { client } = await renderScreen('Report', { petId: 'pet-1' }, { nowMs: parseInstant('2027-03-08 08:00') });
   const sharePdf = jest.spyOn(client.dependencies.pdfExporter, 'sharePdf').mockRejectedValueOnce(new Error('ENOSPC'));
   await screen.findByText('In this report');
-  const questionInput = screen.getByLabelText('Question for your vet (optional)');
+  const questionInput = screen.getByLabelText('Question for your vet');
   await act(async () => fireEvent.changeText(questionInput, 'Is the dose right?'));
 
   fireEvent.press(screen.getByRole('button', { name: 'Export PDF' }));

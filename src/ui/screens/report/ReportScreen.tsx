@@ -89,7 +89,8 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
       {content && !isEmpty && (
         <>
           <TextField
-            label="Question for your vet (optional)"
+            label="Question for your vet"
+            placeholder="Optional"
             hint="It goes at the top of page one."
             error={isQuestionTooLong ? `Use at most ${LIMITS.noteLength} characters.` : undefined}
             value={question}

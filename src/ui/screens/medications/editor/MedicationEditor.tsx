@@ -17,7 +17,7 @@ import { useAction, useAppState, useCanEdit, useFormatter, useToday } from '../.
 import type { RootNavigation } from '../../../navigation/routes';
 import { Button, Card, Screen, Section, useDiscardGuard, useToast } from '../../../primitives';
 import { useIsTextLarge } from '../../../theme';
-import { AccessBanner } from '../../pets/AccessBanner';
+import { AccessError } from '../../pets/AccessBanner';
 import { DatesCard } from './DateFields';
 import { DoseSection } from './DoseSection';
 import { ErrorScrollArea } from './ErrorAnchor';
@@ -77,7 +77,8 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
   const summary = <ScheduleSummary initialMedication={initialMedication} />;
   const footer = (
     <>
-      {isSummaryInFooter && summary}
+      {isSummaryInFooter && canEdit && summary}
+      <AccessError />
       <Button
         label="Save"
         loading={isRunning}
@@ -97,7 +98,6 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
         scrollRef={scrollRef}
       >
         <ErrorScrollArea scrollRef={scrollRef} fieldName={scrollFieldName} onScrolled={clearScrollFieldName}>
-          <AccessBanner />
           <DoseSection pet={pet} initialValues={initialValues} medicationId={medication?.id} />
           <ScheduleSection initialValues={initialValues} />
           <Section title="Optional">

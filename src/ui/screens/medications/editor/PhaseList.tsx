@@ -5,6 +5,7 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '../../../../domain/fields';
+import { formatUnit } from '../../../../domain/format';
 import { parseMedicationValues } from '../../../../domain/forms/medicationForm';
 import { createPhaseValues, getDoseUnit, type PhaseValues } from '../../../../domain/forms/medicationValues';
 import { useFormatter } from '../../../hooks';
@@ -21,7 +22,13 @@ const PHASE_REPEAT_OPTIONS: { value: PhaseValues['repeat']; label: string }[] = 
   { value: 'weekdays', label: 'Set days' },
 ];
 
-function PhaseCard({ phaseIndex, onRemove }: { phaseIndex: number; onRemove?: () => void }): ReactElement {
+interface PhaseCardProps {
+  phaseIndex: number;
+  unitText: string;
+  onRemove?: () => void;
+}
+
+function PhaseCard({ phaseIndex, unitText, onRemove }: PhaseCardProps): ReactElement {
   const { control, setValue, values } = useMedicationForm();
   const prefix = `phases.${phaseIndex}.` as const;
   const repeat = values.phases[phaseIndex]?.repeat ?? 'daily';
@@ -40,7 +47,7 @@ function PhaseCard({ phaseIndex, onRemove }: { phaseIndex: number; onRemove?: ()
             control={control}
             name={`${prefix}doseAmount`}
             label="Amount"
-            suffix={getDoseUnit(values)}
+            suffix={unitText}
             keypad="fraction"
           />
           <FormTextField control={control} name={`${prefix}lengthDays`} label="Length" suffix="days" keypad="integer" />
@@ -67,6 +74,7 @@ export function PhaseList(): ReactElement {
         <PhaseCard
           key={id}
           phaseIndex={phaseIndex}
+          unitText={formatUnit(schedule.phases?.[phaseIndex]?.doseAmount ?? 1, getDoseUnit(values))}
           onRemove={fields.length > 1 ? () => remove(phaseIndex) : undefined}
         />
       ))}

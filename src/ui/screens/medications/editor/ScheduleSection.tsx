@@ -39,7 +39,7 @@ export function ScheduleSection({ initialValues }: { initialValues: MedicationVa
     <Section title="Schedule" gap="lg">
       <RadioCardGroup aria-label="Repeat" columns={2} options={REPEAT_OPTIONS} value={repeat} onChange={selectRepeat} />
       {repeat === 'taper' && (
-        <Text variant="secondary">Enter each step of your vet’s plan as a phase. They follow one another.</Text>
+        <Text variant="secondary">Add a phase for each step that your vet prescribed, in order.</Text>
       )}
       {ANCHORED_REPEATS.includes(repeat) && <StartDateField />}
       {repeat === 'monthly' && (
