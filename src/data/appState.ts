@@ -21,7 +21,8 @@ export type Notice = { id: string; createdAt: number } & (
   | { kind: 'conflict'; storedLog: DoseEntry; change: Change }
   /** `subjectName` is the pet or medication that the change named, which may no longer exist. */
   | { kind: 'refused'; change: Change; reason: RefusalReason; subjectName: string | null }
-  | { kind: 'removedFromHousehold'; unsentChangeCount: number }
+  /** `leftHousehold` is stored only when leaving discarded unsent changes. */
+  | { kind: 'removedFromHousehold' | 'leftHousehold'; unsentChangeCount: number }
 );
 
 /** Settings of this phone. They stay after sign-out. */

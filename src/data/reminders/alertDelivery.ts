@@ -23,7 +23,7 @@ function listActionAlerts(
     storedLog ? [createConflictAlert(context, changeId, storedLog)] : [],
   );
   const serverAnswers = notices.flatMap((notice) => {
-    if (notice.kind === 'removedFromHousehold') return [];
+    if (!('change' in notice)) return [];
     const { change } = notice;
     if (change.type !== 'logDose' || !handledActions[change.changeId]) return [];
     if (notice.kind === 'conflict') return [createConflictAlert(context, change.changeId, notice.storedLog)];

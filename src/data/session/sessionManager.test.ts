@@ -166,6 +166,17 @@ describe('leaving the phone', () => {
     expect(getView(client).household).toEqual(NEW_HOUSEHOLD);
   });
 
+  it('stores a notice when leaving on another phone discards an unsent log', async () => {
+    const { client, server, user, call } = await setUpSync(undefined, MEMBER_ID);
+    call.mockRejectedValue(OFFLINE_ERROR);
+    await client.logDose(getViewDose(client), 'given');
+
+    server.setDocuments({ households: [NEW_HOUSEHOLD], users: [{ ...user, version: 2, householdId: 'household-2' }] });
+    await advanceTime();
+
+    expect(client.store.getState().notices).toMatchObject([{ kind: 'leftHousehold', unsentChangeCount: 1 }]);
+  });
+
   it('discards a response that arrives after a household switch', async () => {
     const { client, server, user, call, callServer } = await setUpSync(undefined, MEMBER_ID);
     call.mockImplementation(async (name, request) => {

@@ -144,7 +144,8 @@ export class SessionManager {
 
     const isSameHousehold = isSameUser && currentUser.householdId === user.householdId;
     if (isSameUser && !isSameHousehold) {
-      await (user.removedAt === null ? this.uploadRemainingChanges() : this.storeRemovalNotice(user));
+      if (user.removedAt === null) await this.uploadRemainingChanges();
+      await this.storeExitNotice(user);
     }
     await writeRecord(dependencies.storage, USER_KEY, user);
     if (!isSameHousehold) return this.openSession(user, documents);
@@ -160,18 +161,21 @@ export class SessionManager {
     await isFulfilled(withTimeout(() => session.uploader.retryNow(), FINAL_UPLOAD_TIMEOUT_MS));
   }
 
-  /** Counts the changes that the server refused just before the removal was known, too. */
-  private async storeRemovalNotice(user: User): Promise<void> {
+  /** Counts the changes that the server refused just before the removal or departure was known, too. */
+  private async storeExitNotice(user: User): Promise<void> {
     const { dependencies, store } = this.options;
     const { pendingChanges, notices } = store.getState();
     const refusedChanges = notices.filter((notice) => notice.kind === 'refused' && notice.reason === 'notMember');
+    const unsentChangeCount = pendingChanges.length + refusedChanges.length;
+    if (user.removedAt === null && unsentChangeCount === 0) return;
+
     const queue = new ChangeQueue(new HouseholdStorage(dependencies.storage, getHouseholdPrefix(user)));
     await queue.open();
     await queue.addNotice({
-      id: `removed-${user.removedAt}`,
-      kind: 'removedFromHousehold',
+      id: `exit-${user.version}`,
+      kind: user.removedAt === null ? 'leftHousehold' : 'removedFromHousehold',
       createdAt: dependencies.clock.getNowMs(),
-      unsentChangeCount: pendingChanges.length + refusedChanges.length,
+      unsentChangeCount,
     });
   }
 

@@ -38,7 +38,7 @@ export const queueRecordSchema: z.ZodType<QueueRecord> = z.object({
         reason: refusalReasonSchema,
         subjectName: z.string().nullable(),
       }),
-      noticeBaseSchema.extend({ kind: z.literal('removedFromHousehold'), unsentChangeCount: z.int() }),
+      noticeBaseSchema.extend({ kind: z.enum(['removedFromHousehold', 'leftHousehold']), unsentChangeCount: z.int() }),
     ]),
   ),
 });

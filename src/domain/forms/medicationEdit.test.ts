@@ -225,3 +225,18 @@ describe('the preview', () => {
     expect(fillForm(buildData(), { doseAmount: '1/' }).preview).toBeNull();
   });
 });
+
+describe('the gap between doses after an edit', () => {
+  const data = buildData({ times: buildDoseTimes('11:00', '23:00') });
+
+  it('is reported when a time moves across midnight', () => {
+    expect(fillForm(data, { times: ['00:00', '12:00'] }).preview?.shortGap).toMatchObject({
+      slot: { date: '2027-03-09', time: '00:00' },
+      durationMs: 3_600_000,
+    });
+  });
+
+  it('is not reported when the times move within the day', () => {
+    expect(fillForm(data, { times: ['10:00', '22:00'] }).preview?.shortGap).toBeNull();
+  });
+});

@@ -1,6 +1,9 @@
 import { resolveEffectiveFrom } from '../changes/medicationChanges';
+import { findLastGivenEntry } from '../doses/dose';
+import { findShortGap, type ShortGap } from '../doses/shortGap';
 import type { ScheduledSlot } from '../doses/slots';
 import { listUpcomingSlots } from '../doses/upcomingSlots';
+import { LIMITS } from '../fields';
 import { appendScheduleVersion, getCurrentSchedule, getEffectiveFrom } from '../medications/medication';
 import type { Schedule } from '../medications/schedule';
 import { type EditContext, getMedicationEdit } from './medicationEdit';
@@ -10,6 +13,7 @@ import type { MedicationValues } from './medicationValues';
 export interface MedicationPreview {
   schedule: Schedule;
   nextSlots: ScheduledSlot[];
+  shortGap: ShortGap | null;
 }
 
 export interface PreviewContext extends Omit<EditContext, 'initialMedication'> {
@@ -34,5 +38,12 @@ export function getMedicationPreview(values: MedicationValues, context: PreviewC
   const newVersion = { effectiveFrom: stored ? resolveEffectiveFrom(data, editorFrom) : editorFrom, schedule };
   const scheduleVersions = appendScheduleVersion(stored?.scheduleVersions ?? [], newVersion, nowMs);
   const medication = { id: stored?.id ?? 'preview', scheduleVersions };
-  return { schedule, nextSlots: listUpcomingSlots(data, medication, nowMs, timeZone, PREVIEW_SLOT_COUNT) };
+  // The rest of today and the first slot of tomorrow.
+  const slots = listUpcomingSlots(data, medication, nowMs, timeZone, LIMITS.timesPerDay + 1);
+  const lastGivenAtMs = findLastGivenEntry(data, medication.id)?.actedAt ?? null;
+  return {
+    schedule,
+    nextSlots: slots.slice(0, PREVIEW_SLOT_COUNT),
+    shortGap: findShortGap(schedule, lastGivenAtMs, slots),
+  };
 }

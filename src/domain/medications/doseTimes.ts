@@ -1,27 +1,41 @@
 import { minBy } from 'es-toolkit/array/minBy';
+import { without } from 'es-toolkit/array/without';
+import { memoize } from 'es-toolkit/function/memoize';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { getWallClockMs, type LocalTime } from '../time';
+import { DAY_MS, getWallClockMs, type LocalTime } from '../time';
 import type { DoseTime } from './schedule';
 
-function getDistanceMs(firstTime: LocalTime, secondTime: LocalTime): number {
-  return Math.abs(getWallClockMs('2000-01-01', firstTime) - getWallClockMs('2000-01-01', secondTime));
+interface TimeMove {
+  removed: DoseTime;
+  added: LocalTime;
 }
 
-/** Pairs removed times with added ones: in order when the counts are equal, otherwise nearest first. */
+/** Measures around the clock: 23:00 and 00:00 are an hour apart. */
+function getDistanceMs(firstTime: LocalTime, secondTime: LocalTime): number {
+  const distanceMs = Math.abs(getWallClockMs('2000-01-01', firstTime) - getWallClockMs('2000-01-01', secondTime));
+  return Math.min(distanceMs, DAY_MS - distanceMs);
+}
+
+/** Returns every way to pair as many removed times as possible with one added time each. */
+function listPairings(removedTimes: DoseTime[], addedTimes: LocalTime[]): TimeMove[][] {
+  const [removed, ...otherRemovedTimes] = removedTimes;
+  if (!removed || addedTimes.length === 0) return [[]];
+  const pairings = addedTimes.flatMap((added) =>
+    listPairings(otherRemovedTimes, without(addedTimes, added)).map((moves) => [{ removed, added }, ...moves]),
+  );
+  return removedTimes.length > addedTimes.length
+    ? [...pairings, ...listPairings(otherRemovedTimes, addedTimes)]
+    : pairings;
+}
+
+/** Takes the pairing with the shortest moves. Squaring the distances keeps times that shift together in their order. */
 function matchMovedTimes(removedTimes: DoseTime[], addedTimes: LocalTime[]): DoseTime[] {
-  const candidatePairs = removedTimes.flatMap((removed) => addedTimes.map((added) => ({ removed, added })));
-  const pair =
-    removedTimes.length === addedTimes.length
-      ? candidatePairs[0]
-      : minBy(candidatePairs, ({ removed, added }) => getDistanceMs(removed.time, added));
-  if (!pair) return [];
-  return [
-    { doseTimeId: pair.removed.doseTimeId, time: pair.added },
-    ...matchMovedTimes(
-      removedTimes.filter((removed) => removed !== pair.removed),
-      addedTimes.filter((added) => added !== pair.added),
-    ),
-  ];
+  const getCost = memoize(({ removed, added }: TimeMove) => getDistanceMs(removed.time, added) ** 2, {
+    getCacheKey: ({ removed, added }) => `${removed.time}/${added}`,
+  });
+  const moves = minBy(listPairings(removedTimes, addedTimes), (pairing) => sumBy(pairing, getCost)) ?? [];
+  return moves.map(({ removed, added }) => ({ doseTimeId: removed.doseTimeId, time: added }));
 }
 
 /**

@@ -2,7 +2,8 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 
-import type { Formatter } from '../../../../domain/format';
+import type { ShortGap } from '../../../../domain/doses/shortGap';
+import { formatDuration, type Formatter } from '../../../../domain/format';
 import { getMedicationPreview, type MedicationPreview } from '../../../../domain/forms/medicationPreview';
 import type { Medication } from '../../../../domain/medications/medication';
 import { summarizeSchedule } from '../../../../domain/medications/scheduleText';
@@ -24,6 +25,12 @@ function describeNextDoses({ schedule, nextSlots }: MedicationPreview, today: Lo
   return `Next: ${dayTexts.join(' · ')}`;
 }
 
+/** `Tomorrow 00:00 is only 1 h after the dose before it.` */
+function describeShortGap({ slot, durationMs }: ShortGap, today: LocalDate, formatter: Formatter): string {
+  const slotText = `${describeDay(slot.date, today, formatter)} ${formatter.formatTime(slot.scheduledAt)}`;
+  return `${slotText} is only ${formatDuration(durationMs)} after the dose before it.`;
+}
+
 export function ScheduleSummary({ initialMedication }: { initialMedication: Medication | null }): ReactElement {
   const { values } = useMedicationForm();
   const data = useHouseholdData();
@@ -40,6 +47,11 @@ export function ScheduleSummary({ initialMedication }: { initialMedication: Medi
         <Stack flex gap="none">
           <Text variant="secondaryStrong">{summarizeSchedule(preview.schedule, today, formatter)}</Text>
           <Text variant="secondary">{describeNextDoses(preview, today, formatter)}</Text>
+          {preview.shortGap && (
+            <Text variant="secondaryStrong" color="warning" role="alert">
+              {describeShortGap(preview.shortGap, today, formatter)}
+            </Text>
+          )}
         </Stack>
       ) : (
         <Text variant="secondary">Fill in the amount and schedule to see the next doses.</Text>

@@ -98,6 +98,7 @@ function createNoticeBanner(context: BannerContext, notice: Notice): TodayBanner
           : [],
       };
     }
+    case 'leftHousehold':
     case 'removedFromHousehold': {
       const unsentText =
         notice.unsentChangeCount > 0 ? ` ${formatCount(notice.unsentChangeCount, 'change')} couldn't be sent.` : '';
@@ -105,7 +106,7 @@ function createNoticeBanner(context: BannerContext, notice: Notice): TodayBanner
         ...banner,
         tone: 'warning',
         icon: UserMinus,
-        title: 'You were removed from the household',
+        title: notice.kind === 'leftHousehold' ? 'You left the household' : 'You were removed from the household',
         message: `Its pets and reminders have left this phone.${unsentText}`,
       };
     }
