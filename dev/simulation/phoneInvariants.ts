@@ -36,6 +36,12 @@ export function assertDataRetained({ initialData, phones }: Simulation): void {
   }
 }
 
+export function assertQueueEmpty({ state, user }: SimulatedPhone): void {
+  const { pendingChanges, isSessionExpired, isOffline } = state;
+  const details = JSON.stringify({ isSessionExpired, isOffline, attempts: pendingChanges[0]?.attempts });
+  assert.ok(pendingChanges.length === 0, `${user.displayName} still has ${pendingChanges.length} changes: ${details}`);
+}
+
 function isMember({ user }: SimulatedPhone, server: ServerDocuments): boolean {
   return server.memberships.some(({ userId, deletedAt }) => userId === user.id && deletedAt === null);
 }

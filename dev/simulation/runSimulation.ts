@@ -8,7 +8,7 @@ import { assertActionInvariants } from './actionInvariants';
 import { FaultyNetwork } from './faultyNetwork';
 import { injectFault } from './injectFault';
 import { performAction } from './performAction';
-import { assertDataRetained, assertPhoneMatchesServer, assertReminders } from './phoneInvariants';
+import { assertDataRetained, assertPhoneMatchesServer, assertQueueEmpty, assertReminders } from './phoneInvariants';
 import { deleteServerDocuments, fetchServerDocuments, type ServerDocuments } from './serverDocuments';
 import { SimulatedPhone } from './simulatedPhone';
 import type { Simulation } from './simulation';
@@ -64,7 +64,7 @@ async function endFaults(simulation: Simulation): Promise<void> {
     await phone.recover();
     await phone.goOnline();
   }
-  await waitUntil(() => phones.every(({ state }) => state.pendingChanges.length === 0));
+  await waitUntil(() => phones.forEach(assertQueueEmpty));
   await network.deliverLateRequests();
   await waitForRequests(simulation);
 }

@@ -4,6 +4,7 @@ import { createSession } from '../stack/createSession';
 import { signInTestClient } from '../testing/createEmulatorClient';
 import { restartTestClient, startTestClient, type TestClient } from '../testing/createTestClient';
 import { createTestDependencies, type TestDependencies } from '../testing/testDependencies';
+import { waitUntil } from '../testing/waitUntil';
 import type { FaultyBackend } from './faultyNetwork';
 
 type PhoneClient = TestClient & { dependencies: TestDependencies & { backend: FaultyBackend } };
@@ -51,7 +52,7 @@ export class SimulatedPhone {
   /** Also renews an expired sign-in, as its user would. */
   async goOnline(): Promise<void> {
     await this.backend.setOnline(true);
-    if (this.isSignInExpired) await this.client.startSession(await createSession(this.user.email));
+    if (this.isSignInExpired) await waitUntil(() => this.renewSignIn());
     this.isSignInExpired = false;
     this.client.dependencies.network.setConnected(true);
   }
@@ -76,6 +77,12 @@ export class SimulatedPhone {
     this.writeCountUntilFailure = Infinity;
     this.writeCountUntilCrash = Infinity;
     this.backend.requestFaults = [];
+  }
+
+  /** An injected storage fault fails only the step after the sign-in, so it needs no second attempt. */
+  private async renewSignIn(): Promise<boolean> {
+    const result = await this.client.startSession(await createSession(this.user.email));
+    return result.isSuccess || result.reason === 'storageFailed';
   }
 
   /** Returns whether this write fails. */

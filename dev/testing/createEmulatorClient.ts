@@ -9,9 +9,12 @@ export interface EmulatorClient extends TestClient {
   dependencies: TestClient['dependencies'] & { backend: EmulatorBackend };
 }
 
-export async function signInTestClient(client: TestClient, user: Pick<User, 'email'>): Promise<void> {
-  const result = await client.startSession(await createSession(user.email));
-  if (!result.isSuccess) throw new Error(`startSession failed with reason ${result.reason}`);
+/** Tries again as a user would, because a request to a busy Auth emulator can fail. */
+export function signInTestClient(client: TestClient, user: Pick<User, 'email'>): Promise<void> {
+  return waitUntil(async () => {
+    const result = await client.startSession(await createSession(user.email));
+    if (!result.isSuccess) throw new Error(`startSession failed with reason ${result.reason}`);
+  });
 }
 
 /**
