@@ -11,7 +11,7 @@ import { describeEntry, describeEntryAmount } from '../../domain/doses/doseText'
 import { isEarlyDose } from '../../domain/doses/today';
 import { useAppState, useFormatter, useHouseholdSelector, usePetColors } from '../hooks';
 import { navigationRef } from '../navigation/navigationRef';
-import { Appear, Badge, Button, IconBadge, Pressable, Row, Stack, TapShield, Text } from '../primitives';
+import { Badge, Button, IconBadge, MountAnimation, Pressable, Row, Stack, Text, TouchBlocker } from '../primitives';
 import { createStyles, sizes, spacing } from '../theme';
 import { LoggedStatus, useHasUnsyncedEntry } from './LoggedStatus';
 import { MedicationIcon } from './MedicationIcon';
@@ -77,7 +77,7 @@ function DoseRowContent({ dose: listedDose, onLog, showTime }: DoseRowProps): Re
         style={[styles.summary, { flexBasis: SUMMARY_MIN_WIDTH * fontScale }]}
       >
         {!isLogged && <MedicationIcon form={form} size="sm" tone={status === 'missed' ? 'danger' : petColors} />}
-        {isLogged && (wasTapped ? <Appear animation="scale">{loggedIcon}</Appear> : loggedIcon)}
+        {isLogged && (wasTapped ? <MountAnimation animation="scale">{loggedIcon}</MountAnimation> : loggedIcon)}
         <Stack flex gap="none">
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="secondary" tabular>
@@ -107,7 +107,7 @@ function DoseRowContent({ dose: listedDose, onLog, showTime }: DoseRowProps): Re
             )}
           </Pressable>
         )}
-        {isLogged && wasTapped && <TapShield />}
+        {isLogged && wasTapped && <TouchBlocker />}
         {!isLogged && onLog && (
           <Row gap="xs">
             <Button

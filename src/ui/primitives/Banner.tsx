@@ -8,8 +8,8 @@ import { Button, IconButton, type ButtonAction } from './Button';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Row, Stack } from './Stack';
-import { TapShield } from './TapShield';
 import { Text } from './Text';
+import { TouchBlocker } from './TouchBlocker';
 
 /** A single short action sits beside the text, if that leaves the text this much width. */
 const CONTENT_MIN_WIDTH = 208;
@@ -46,7 +46,7 @@ export function Banner(props: BannerProps): ReactElement {
       {actions.map((action) => (
         <Button key={action.label} {...action} variant="secondary" style={styles.action} />
       ))}
-      {(actions.length > 0 || onDismiss) && <TapShield />}
+      {(actions.length > 0 || onDismiss) && <TouchBlocker />}
     </Card>
   );
 }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '../theme';
-import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { MountAnimation } from './MountAnimation';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -24,7 +24,7 @@ export function BottomPanel({ title, onDone, onCancel, children }: BottomPanelPr
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
       <Backdrop onPress={onCancel ?? onDone} />
-      <Appear
+      <MountAnimation
         animation="slide"
         role="dialog"
         aria-modal
@@ -40,7 +40,7 @@ export function BottomPanel({ title, onDone, onCancel, children }: BottomPanelPr
           <Button label="Done" variant="link" onPress={onDone} />
         </Row>
         {children}
-      </Appear>
+      </MountAnimation>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createStyles, radii, sizes, spacing, useTheme, type Spacing, type Tone, type ToneColors } from '../theme';
-import { Appear } from './Appear';
+import { MountAnimation } from './MountAnimation';
 import { Pressable } from './Pressable';
 
 type CardProps = {
@@ -25,7 +25,7 @@ export function Card({ tone, padding = 'lg', gap = 'md', style, ...props }: Card
     toneColors && { backgroundColor: toneColors.tint, borderColor: toneColors.border },
     style,
   ];
-  return props.onPress ? <Pressable {...props} style={cardStyle} /> : <Appear {...props} style={cardStyle} />;
+  return props.onPress ? <Pressable {...props} style={cardStyle} /> : <MountAnimation {...props} style={cardStyle} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -3,12 +3,12 @@ import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
-import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { MountAnimation } from './MountAnimation';
 import { Stack } from './Stack';
-import { TapShield } from './TapShield';
 import { Text } from './Text';
+import { TouchBlocker } from './TouchBlocker';
 
 const MAX_DIALOG_WIDTH = 380;
 
@@ -66,7 +66,13 @@ function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean)
   const dialog = (
     <View style={styles.container}>
       <Backdrop />
-      <Appear role="alertdialog" aria-modal aria-label={title} onAccessibilityEscape={cancel} style={styles.dialog}>
+      <MountAnimation
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={cancel}
+        style={styles.dialog}
+      >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Stack gap="sm">
             <Text variant="subheading" role="heading">
@@ -79,8 +85,8 @@ function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean)
             <Button label={cancelLabel} variant="secondary" onPress={cancel} />
           </Stack>
         </ScrollView>
-        <TapShield />
-      </Appear>
+        <TouchBlocker />
+      </MountAnimation>
     </View>
   );
 

@@ -7,14 +7,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, sizes, spacing, useIsTextLarge } from '../theme';
-import { Appear } from './Appear';
 import { Backdrop } from './Backdrop';
 import { BodyScrollView } from './BodyScrollView';
 import { IconButton } from './Button';
+import { MountAnimation } from './MountAnimation';
 import { Row, Stack } from './Stack';
-import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
+import { TouchBlocker } from './TouchBlocker';
 
 const DISMISS_DISTANCE = 96;
 
@@ -68,7 +68,7 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
       <Backdrop onPress={closeSheet} />
       <View style={[styles.spacer, { minHeight: insets.top + spacing.xl }]} />
       <Animated.View style={[styles.dragContainer, dragStyle]}>
-        <Appear
+        <MountAnimation
           animation="slide"
           role="dialog"
           aria-modal
@@ -97,12 +97,12 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
               {footer}
             </Stack>
           )}
-        </Appear>
+        </MountAnimation>
       </Animated.View>
       <View style={[styles.toastAnchor, { top: insets.top }]}>
         <ToastOutlet />
       </View>
-      <TapShield />
+      <TouchBlocker />
     </KeyboardAvoidingView>
   );
 }

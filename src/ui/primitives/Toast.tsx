@@ -15,11 +15,11 @@ import { View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
 import { announceMessage } from './announcements';
-import { Appear } from './Appear';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
-import { TapShield } from './TapShield';
+import { MountAnimation } from './MountAnimation';
 import { Text } from './Text';
+import { TouchBlocker } from './TouchBlocker';
 
 const TOAST_DURATION_MS = 4000;
 const ACTIONABLE_TOAST_DURATION_MS = 8000;
@@ -80,7 +80,7 @@ export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): Reac
   const { message, tone = 'success', action } = toast;
   return (
     <View style={[styles.outlet, { bottom: bottomInset + spacing.md }]}>
-      <Appear key={message} animation="slide" role="status" style={styles.toast}>
+      <MountAnimation key={message} animation="slide" role="status" style={styles.toast}>
         <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
         <Text style={styles.message}>{message}</Text>
         {action && (
@@ -93,8 +93,8 @@ export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): Reac
             }}
           />
         )}
-        <TapShield />
-      </Appear>
+        <TouchBlocker />
+      </MountAnimation>
     </View>
   );
 }

@@ -11,7 +11,7 @@ import type { HouseholdData } from '../../../domain/householdData';
 import { MINUTE_MS } from '../../../domain/time';
 import { PetAvatar } from '../../components';
 import { useFormatter } from '../../hooks';
-import { Appear, Button, Card, Icon, Row, Stack, TapShield, Text } from '../../primitives';
+import { Button, Card, Icon, MountAnimation, Row, Stack, Text, TouchBlocker } from '../../primitives';
 import { sizes, spacing, useIsTextLarge, useTheme } from '../../theme';
 import { describeLastGiven } from '../doses/lastGivenText';
 import { DayProgress } from './DayRing';
@@ -78,9 +78,9 @@ export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardP
         </Text>
         {isLogged ? (
           <Row gap="sm" style={[styles.button, styles.logged]}>
-            <Appear animation="scale">
+            <MountAnimation animation="scale">
               <Icon icon={CircleCheck} size="lg" color="success" />
-            </Appear>
+            </MountAnimation>
             <Text variant="bodyStrong" color="success">
               Logged
             </Text>
@@ -95,7 +95,7 @@ export function NextDoseCard({ data, nowMs, dose, counts, onLog }: NextDoseCardP
             style={styles.button}
           />
         )}
-        <TapShield />
+        <TouchBlocker />
       </Row>
     </Card>
   );

@@ -17,12 +17,12 @@ const KEYFRAMES = {
   },
 } satisfies Record<string, CSSAnimationKeyframes>;
 
-interface AppearProps extends ViewProps {
+interface MountAnimationProps extends ViewProps {
   animation?: keyof typeof KEYFRAMES;
 }
 
 /** A view that animates once when it mounts, unless motion is reduced. */
-export function Appear({ animation = 'fade', style, ...props }: AppearProps): ReactElement {
+export function MountAnimation({ animation = 'fade', style, ...props }: MountAnimationProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View

@@ -7,7 +7,7 @@ const DOUBLE_TAP_INTERVAL_MS = 450;
  * Covers its parent briefly after mounting, so that the second half of a double tap cannot press a control that has just
  * appeared under the finger. Render it as the last child.
  */
-export function TapShield(): ReactElement | null {
+export function TouchBlocker(): ReactElement | null {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
     const timeout = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
