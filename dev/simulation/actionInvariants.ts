@@ -51,7 +51,7 @@ function assertUsersInformed(simulation: Simulation): void {
     const { notices } = phone.state;
     if (phone.hasLeftHousehold) {
       const unansweredCount = actions.filter((action) => !findAnswer(simulation, action)).length;
-      const notice = notices.find((candidate) => candidate.kind === 'removedFromHousehold');
+      const notice = notices.find((candidate) => 'unsentChangeCount' in candidate);
       assert.ok(notice, `${phone.user.displayName} has no removal notice`);
       assert.ok(notice.unsentChangeCount >= unansweredCount, `unsentChangeCount is below ${unansweredCount}`);
       continue;
