@@ -3,4 +3,5 @@ export { DoseRow } from './DoseRow';
 export { LoggedStatus, useHasUnsyncedEntry } from './LoggedStatus';
 export { MedicationIcon } from './MedicationIcon';
 export { MemberAvatar } from './MemberAvatar';
+export { OfflineBanner } from './OfflineBanner';
 export { PetAvatar } from './PetAvatar';

@@ -8,6 +8,7 @@ import { clampRange } from '../../../domain/history/ranges';
 import { listMedications } from '../../../domain/householdData';
 import type { Pet } from '../../../domain/pet';
 import { getMonth, listMonths, type LocalDate, type Month } from '../../../domain/time';
+import { OfflineBanner } from '../../components';
 import { useFormatter, useHistoryWindow, useHouseholdData } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
@@ -59,6 +60,7 @@ function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicat
 
   const header = (
     <Stack gap="lg">
+      <OfflineBanner message="Doses that others log won't show yet." />
       {medications.length > 1 && (
         <ChipGroup
           scroll

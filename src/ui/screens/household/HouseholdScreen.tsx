@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
@@ -7,9 +6,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { formatCount } from '../../../domain/format';
 import { getAuthorName, listMembers } from '../../../domain/householdData';
+import { OfflineBanner } from '../../components';
 import { useAppState, useHouseholdData, useIsOwner, usePlan } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
-import { Banner, ListGroup, ListRow, Section, TabScreen, Text } from '../../primitives';
+import { ListGroup, ListRow, Section, TabScreen, Text } from '../../primitives';
 import { TIER_NAMES } from '../../text';
 import { useTheme } from '../../theme';
 import { OverLimitBanner } from '../plans/OverLimitBanner';
@@ -25,7 +25,6 @@ export function HouseholdScreen(): ReactElement {
   const plan = usePlan();
   const isOwner = useIsOwner();
   const isFirstSyncComplete = useAppState((state) => state.isFirstSyncComplete);
-  const isOffline = useAppState((state) => state.isOffline);
   const { leaveHousehold, isLeaving } = useLeaveHousehold();
   const members = listMembers(data);
 
@@ -38,14 +37,7 @@ export function HouseholdScreen(): ReactElement {
 
   return (
     <TabScreen title="Household" subtitle={`${formatCount(members.length, 'member')} · ${TIER_NAMES[plan.tier]} plan`}>
-      {isOffline && (
-        <Banner
-          tone="neutral"
-          icon={CloudOff}
-          title="You're offline"
-          message="Inviting, removing and leaving need a connection. You can still log doses."
-        />
-      )}
+      <OfflineBanner message="Inviting, removing and leaving need a connection. You can still log doses." />
       <OverLimitBanner />
 
       <Section title="Members">

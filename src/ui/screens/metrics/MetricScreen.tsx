@@ -10,6 +10,7 @@ import { getMetricRestriction, METRIC_RANGES, type MetricType } from '../../../d
 import { getMetricTitle, METRIC_LABELS } from '../../../domain/metrics/metricText';
 import type { Pet } from '../../../domain/pet';
 import { MetricChart } from '../../charts/MetricChart';
+import { OfflineBanner } from '../../components';
 import { useHistory, useHistoryWindow, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
@@ -70,6 +71,7 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
   const entries = [...series.metrics].reverse();
   const header = (
     <Stack style={styles.header}>
+      <OfflineBanner message="Entries that others log won't show yet." />
       {restriction && (
         <Banner
           icon={Lock}

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -6,27 +5,11 @@ import { LIMITS } from '../../../domain/fields';
 import { clampRange, getTrailingRange } from '../../../domain/history/ranges';
 import type { Pet } from '../../../domain/pet';
 import { getReportContent, isReportEmpty } from '../../../domain/report/reportContent';
-import {
-  useAppState,
-  useFormatter,
-  useHistory,
-  useHistoryWindow,
-  useHouseholdData,
-  useNowMs,
-  usePlan,
-} from '../../hooks';
+import { OfflineBanner } from '../../components';
+import { useFormatter, useHistory, useHistoryWindow, useHouseholdData, useNowMs, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ErrorText,
-  LockedState,
-  Screen,
-  TextField,
-  useDiscardGuard,
-} from '../../primitives';
+import { Button, EmptyState, ErrorText, LockedState, Screen, TextField, useDiscardGuard } from '../../primitives';
 import { RESTRICTION_TEXTS } from '../../text';
 import { HistoryPlaceholder } from '../history/HistoryPlaceholder';
 import { PetGuard } from '../history/PetGuard';
@@ -41,7 +24,6 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
   const data = useHouseholdData();
   const nowMs = useNowMs();
   const formatter = useFormatter();
-  const isOffline = useAppState((state) => state.isOffline);
   const window = useHistoryWindow();
   const [chosenRange, setChosenRange] = useState(() => getTrailingRange(DEFAULT_DAY_COUNT, window.endDate));
   const [question, setQuestion] = useState('');
@@ -76,13 +58,8 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
 
   return (
     <Screen title={`${TITLE} · ${pet.name}`} footer={footer}>
-      {isOffline && isReady && (
-        <Banner
-          tone="neutral"
-          icon={CloudOff}
-          title="You're offline"
-          message="You can still export. Anything logged on other phones since the last sync won't be included."
-        />
+      {isReady && (
+        <OfflineBanner message="You can still export. Anything logged on other phones since the last sync won't be included." />
       )}
       <ReportRangeFields range={range} onChange={setChosenRange} />
       {!content && <HistoryPlaceholder history={history} />}

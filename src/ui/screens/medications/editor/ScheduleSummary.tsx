@@ -25,10 +25,10 @@ function describeNextDoses({ schedule, nextSlots }: MedicationPreview, today: Lo
   return `Next: ${dayTexts.join(' · ')}`;
 }
 
-/** `Tomorrow 00:00 is only 1 h after the dose before it.` */
+/** `Tomorrow 00:00 is only 1 h after the previous dose.` */
 function describeShortGap({ slot, durationMs }: ShortGap, today: LocalDate, formatter: Formatter): string {
   const slotText = `${describeDay(slot.date, today, formatter)} ${formatter.formatTime(slot.scheduledAt)}`;
-  return `${slotText} is only ${formatDuration(durationMs)} after the dose before it.`;
+  return `${slotText} is only ${formatDuration(durationMs)} after the previous dose.`;
 }
 
 export function ScheduleSummary({ initialMedication }: { initialMedication: Medication | null }): ReactElement {
