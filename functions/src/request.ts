@@ -1,4 +1,4 @@
-import { cloneDeepWith } from 'es-toolkit/object';
+import { cloneDeepWith } from 'es-toolkit/object/cloneDeepWith';
 import { type CallableRequest, type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import type { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { getFirestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import type { ChangeResult, ChangesResponse, SilentPush } from '../../../src/domain/api';

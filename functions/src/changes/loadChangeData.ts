@@ -1,4 +1,5 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { Change, ChangeType } from '../../../src/domain/changes/change';

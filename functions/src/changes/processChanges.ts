@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit/array';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { HttpsError } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 

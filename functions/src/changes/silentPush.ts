@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit/array';
-import { withTimeout } from 'es-toolkit/promise';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { warn } from 'firebase-functions/logger';
 
 import type { SilentPush } from '../../../src/domain/api';

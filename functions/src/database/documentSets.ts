@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { SyncedDocument } from '../../../src/domain/fields';

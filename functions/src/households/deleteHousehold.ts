@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getReference } from '../database/collections';
