@@ -10,16 +10,16 @@ function setAppState(phone: Phone, state: Partial<AppState>): Promise<void> {
 test('tabs before the first sync', async ({ openPhone }) => {
   const phone = await openPhone({ user: (await createHousehold()).owner });
   await waitForHistory(phone);
-  await setAppState(phone, { isFirstSyncComplete: false });
-  await saveScreenshots(phone, 'today-loading');
-  await phone.openTab('Pets');
-  await saveScreenshots(phone, 'pets-loading');
-  await phone.openTab('Household');
-  await saveScreenshots(phone, 'household-loading');
+  // Without a connection no snapshot arrives to end the state.
   await phone.setOffline(true);
-  await phone.openTab('Pets');
-  await setAppState(phone, { isFirstSyncComplete: false });
-  await saveScreenshots(phone, 'pets-first-sync-offline');
+  await phone.page.getByText("You're offline").waitFor();
+  for (const tab of ['Today', 'Pets', 'Household'] as const) {
+    await phone.openTab(tab);
+    await setAppState(phone, { isFirstSyncComplete: false, isOffline: false });
+    await saveScreenshots(phone, `${tab.toLowerCase()}-loading`);
+    await setAppState(phone, { isOffline: true });
+    await saveScreenshots(phone, `${tab.toLowerCase()}-first-sync-offline`);
+  }
 });
 
 test('a member loses "Can edit" while an editor is open', async ({ openPhone }) => {
@@ -73,8 +73,10 @@ test('a report that loads, fails and exports', async ({ openPhone }) => {
 test('the error boundary', async ({ openPhone }) => {
   const phone = await openPhone({ user: (await createHousehold()).owner });
   await waitForHistory(phone);
-  // An invalid nowMs makes the date formatting on Today throw during render.
-  await setAppState(phone, { nowMs: Number.NaN });
+  // Creating the formatter for an invalid languageTag throws during render.
+  await phone.evaluate(({ client: { store } }) =>
+    store.setState(({ locale }) => ({ locale: { ...locale, languageTag: '?' } })),
+  );
   await phone.page.getByText('Something went wrong').waitFor();
   await saveScreenshots(phone, 'error-boundary');
 });

@@ -55,8 +55,6 @@ test('a new household', async ({ openPhone }) => {
   const emptyPhone = await openPhone({ user: (await createHousehold()).owner });
   await saveScreenshots(emptyPhone, 'today-no-pets');
   await emptyPhone.setOffline(true);
-  await emptyPhone.evaluate(({ client }) => client.store.setState({ isFirstSyncComplete: false }));
-  await saveScreenshots(emptyPhone, 'today-first-sync');
   await emptyPhone.evaluate(({ client }) => client.store.setState({ status: 'storageError' }));
   await saveScreenshots(emptyPhone, 'storage-error');
 

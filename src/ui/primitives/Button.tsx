@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, radii, sizes, spacing, useTheme, type ColorName } from '../theme';
+import { createStyles, radii, sizes, spacing, useIsTextLarge, useTheme, type ColorName } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -35,6 +35,11 @@ interface ButtonProps extends ButtonAction {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Omitted in large text, where the label needs the width. */
+function ButtonIcon(props: { icon: IconComponent; color: ColorName }): ReactElement | null {
+  return useIsTextLarge() ? null : <Icon {...props} />;
+}
+
 export function Button({ label, onPress, variant = 'primary', icon, loading, ...props }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -49,7 +54,11 @@ export function Button({ label, onPress, variant = 'primary', icon, loading, ...
       }}
       style={[styles.button, styles[variant], props.style]}
     >
-      {loading ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon icon={icon} color={color} />}
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <ButtonIcon icon={icon} color={color} />
+      )}
       <Text variant="bodyStrong" color={color} align="center">
         {label}
       </Text>

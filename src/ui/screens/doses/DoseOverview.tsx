@@ -65,7 +65,7 @@ export function DoseStatusBanner({ dose }: { dose: Dose }): ReactElement | null 
     <Banner
       {...warning}
       title="Given twice"
-      message="Each dose counts in the history and the stock. If you're worried, call your vet."
+      message="Each dose counts in the history and the stock. Call your vet about the extra dose."
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { DoseEntry } from '../../../domain/doses/doseEntry';
-import { formatDuration } from '../../../domain/format';
+import { formatDuration, NO_BREAK_SPACE } from '../../../domain/format';
 import { getAuthorName, type HouseholdData } from '../../../domain/householdData';
 import { MINUTE_MS } from '../../../domain/time';
 
@@ -8,5 +8,5 @@ export function describeLastGiven(data: HouseholdData, entry: DoseEntry | null, 
   if (!entry) return 'No recent dose logged';
   const elapsedMs = nowMs - entry.actedAt;
   const timeText = elapsedMs < MINUTE_MS ? 'just now' : `${formatDuration(elapsedMs)} ago`;
-  return `Last given ${timeText} by ${getAuthorName(data, entry.byUserId)}`;
+  return `Last given ${timeText} by${NO_BREAK_SPACE}${getAuthorName(data, entry.byUserId)}`;
 }

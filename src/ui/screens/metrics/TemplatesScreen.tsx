@@ -76,8 +76,7 @@ function TemplatesContent({ pet }: { pet: Pet }): ReactElement {
     >
       {hasConditionTemplates ? (
         <Text color="textSubtle">
-          A template adds the records that vets often ask for to {pet.name}&apos;s page. You can apply several, and
-          removing one keeps its entries.
+          Apply each condition that {pet.name} has, to track what vets often ask about. Removing one keeps its entries.
         </Text>
       ) : (
         <Banner icon={Lock} {...RESTRICTION_TEXTS.conditionTemplates} />

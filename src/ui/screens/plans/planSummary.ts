@@ -74,7 +74,7 @@ export function isUpgrade(currentPlan: Plan, nextPlan: Plan): boolean {
   return ORDERED_PLANS.indexOf(nextPlan) > ORDERED_PLANS.indexOf(currentPlan);
 }
 
-/** `Free covers 1 pet, and you have 3.` Returns null when the household fits in `plan`. */
+/** `Free covers 1 pet, and you have 3` Returns null when the household fits in `plan`. */
 export function describeExcess(plan: Plan, usage: PlanUsage): string | null {
   const exceededLimit = getExceededLimit(plan, usage);
   if (!exceededLimit) return null;
@@ -87,7 +87,7 @@ export function describeExcess(plan: Plan, usage: PlanUsage): string | null {
     },
     memberLimit: { maxCount: plan.maxMembers, usedCount: usage.memberCount, noun: 'member' },
   }[exceededLimit];
-  return `${TIER_NAMES[plan.tier]} covers ${formatCount(maxCount, noun)}, and you have ${usedCount}.`;
+  return `${TIER_NAMES[plan.tier]} covers ${formatCount(maxCount, noun)}, and you have ${usedCount}`;
 }
 
 export const OVER_LIMIT_CONSEQUENCE =

@@ -39,7 +39,7 @@ const POINTS: StatementPoint[] = [
   {
     icon: Trash,
     title: 'Deleting',
-    text: 'Deleting a pet erases its records. Deleting your account erases your name, address and phones. What you logged in a household that others still use stays there, as "Former member".',
+    text: 'Deleting a pet erases its records. Deleting your account erases your name, address and phones. What you logged in a household that others still use stays there, as “Former member”.',
   },
 ];
 

@@ -40,7 +40,7 @@ export function listDeletionEffects(data: HouseholdData, user: User, pendingChan
     successor && {
       icon: NotebookPen,
       title: 'What you logged stays with the household',
-      text: 'Your doses and health entries will read "Former member".',
+      text: 'Your doses and health entries will read “Former member”.',
     },
     !isOwner &&
       user.ownedHouseholdId !== null && {

@@ -42,7 +42,7 @@ export function SetupState({ pets }: { pets: Pet[] }): ReactElement {
     <EmptyState
       illustration={<Illustration scene="medication" />}
       title={pets.length === 1 ? `What does ${firstPet.name} take?` : 'No medications yet'}
-      message="Enter its amount and times, and Dosetail reminds you when each dose is due."
+      message="Add a medication with its times, and Dosetail reminds you when each dose is due."
       action={{ label: pets.length === 1 ? 'Add a medication' : 'Choose a pet', icon: Plus, onPress: addMedication }}
     />
   );

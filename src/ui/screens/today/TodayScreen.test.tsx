@@ -188,6 +188,19 @@ describe('banners', () => {
     expect(screen.queryByText('Logged twice: Insulin for Miso')).toBeNull();
   });
 
+  it('names the day of a dose that was logged twice before today', async () => {
+    const data = commitLog(
+      commitLog(baseData, morningDose, '2027-03-08 07:02'),
+      morningDose,
+      '2027-03-08 07:20',
+      MEMBER_ID,
+    );
+
+    await renderToday({ data, nowMs: parseInstant('2027-03-10 08:02') });
+
+    expect(screen.getByText('Logged twice: Insulin for Miso (Mon, Mar 8)')).toBeOnTheScreen();
+  });
+
   it('says which dose log was refused, and why', async () => {
     const client = await renderToday();
     const change = buildChange(buildLogDraft(morningDose), morningDose.scheduledAt);

@@ -61,7 +61,7 @@ function createDuplicateBanner(context: BannerContext, entry: DoseEntry): TodayB
   const message =
     entry.answer === null
       ? `${authorName} hasn't said yet whether it was the same dose.`
-      : `${authorName} gave this dose too. If you're worried, call your vet.`;
+      : `${authorName} gave this dose too. Call your vet about the extra dose.`;
   return { ...banner, message, onDismiss: () => context.dismissBanner(key) };
 }
 
