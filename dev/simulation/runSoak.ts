@@ -41,7 +41,7 @@ async function runSoak(): Promise<void> {
 
   // The app and the SDK log each injected fault as a warning.
   console.warn = () => undefined;
-  setLogLevel('silent');
+  setLogLevel('error');
   const stack = await startStack({ defaultPortOffset: 60 });
   const startedAtMs = Date.now();
   console.log(`Running ${RUN_COUNT} seeds from ${SEED}`);
