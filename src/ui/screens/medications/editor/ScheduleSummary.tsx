@@ -13,14 +13,14 @@ import { Icon, Row, Stack, Text } from '../../../primitives';
 import { describeDay } from '../../../text';
 import { useMedicationForm } from './useMedicationForm';
 
-/** `Next: Today 20:00 · Tomorrow 08:00, 20:00` */
+/** `Next: Today at 20:00 · Tomorrow at 08:00, 20:00` */
 function describeNextDoses({ schedule, nextSlots }: MedicationPreview, today: LocalDate, formatter: Formatter): string {
   if (!schedule.active) return 'Stopped. There are no doses until you resume it.';
   if (schedule.repeat === 'asNeeded') return 'No reminders. Log each dose from Today.';
   if (nextSlots.length === 0) return 'No doses are coming up. Check the dates.';
   const dayTexts = Object.entries(groupBy(nextSlots, ({ date }) => date)).map(([date, slots]) => {
     const timeTexts = slots.map(({ scheduledAt }) => formatter.formatTime(scheduledAt));
-    return `${describeDay(date, today, formatter)} ${timeTexts.join(', ')}`;
+    return `${describeDay(date, today, formatter)} at ${timeTexts.join(', ')}`;
   });
   return `Next: ${dayTexts.join(' · ')}`;
 }
