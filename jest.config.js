@@ -31,7 +31,8 @@ function createPlatformProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 60_000,
+  // Above the timeout of dev/testing/waitUntil.ts, whose error names the condition.
+  testTimeout: 180_000,
   // The default leaves one core idle, and more than 4 workers only queue at the emulator.
   maxWorkers: Math.min(4, availableParallelism()),
   projects: [

@@ -1,7 +1,8 @@
 import { delay } from 'es-toolkit/promise';
 
 const POLL_INTERVAL_MS = 10;
-const TIMEOUT_MS = 30_000;
+/** After a corrupt gRPC frame from the emulator, the Firestore SDK reconnects only after up to 90 seconds. */
+const TIMEOUT_MS = 120_000;
 
 /** Repeats `check` until it neither returns false nor throws. After `timeoutMs`, rejects with its last error. */
 export async function waitUntil(check: () => unknown, timeoutMs = TIMEOUT_MS): Promise<void> {
