@@ -62,7 +62,7 @@ test('a refused form shows each error beside its field and keeps what was typed'
   const { owner } = await createHousehold({ pets: [{}] });
   const phone = await openPhone({ user: owner });
   const { page } = phone;
-  await pressButtons(phone, 'Add a medication', 'Stock');
+  await pressButtons(phone, 'Add medication', 'Stock');
   await getTextbox(phone, 'In stock now').fill('1,000');
   await pressButtons(phone, 'Stock');
   await getTextbox(phone, 'Name').fill('Gabapentin');
@@ -111,7 +111,7 @@ test(
     const { owner, member } = await createHousehold({ nowMs, members: EDITORS, pets: [{}] });
     const [ana, ben] = await Promise.all([openPhone({ user: owner, nowMs }), openPhone({ user: member, nowMs })]);
 
-    await pressButtons(ana, 'Add a medication');
+    await pressButtons(ana, 'Add medication');
     await getTextbox(ana, 'Name').fill('Flea treatment');
     await getTextbox(ana, 'Amount').fill('1');
     await selectRadio(ana, 'Monthly');
@@ -134,7 +134,7 @@ test('each phase of a taper has its own doses and reminders', { tag: '@taper' },
   const { owner, member } = await createHousehold({ members: EDITORS, pets: [{}] });
   const [ana, ben] = await Promise.all([openPhone({ user: owner }), openPhone({ user: member })]);
 
-  await pressButtons(ana, 'Add a medication', 'Add a time');
+  await pressButtons(ana, 'Add medication', 'Add a time');
   await getTextbox(ana, 'Name').fill('Prednisolone');
   await selectRadio(ana, 'Taper');
   await fillPhase(ana, 1, '1', '5');

@@ -10,7 +10,7 @@ test('the first pet leads to its medication and reminder, and reaches the other 
   ]);
 
   await ana.configure({ isCameraDenied: true });
-  await pressButtons(ana, 'Add a pet', 'Camera');
+  await pressButtons(ana, 'Add pet', 'Camera');
   await expect(ana.page.getByText('Camera access is off')).toBeVisible();
   await pickLibraryPhoto(ana);
   await getTextbox(ana, 'Name').fill(' Bruno ');

@@ -6,14 +6,13 @@ import { ActivityIndicator } from 'react-native';
 
 import { formatCount } from '../../../domain/format';
 import { getAuthorName, listMembers } from '../../../domain/householdData';
-import { OfflineBanner } from '../../components';
+import { FirstSyncState, OfflineBanner } from '../../components';
 import { useAppState, useHouseholdData, useIsOwner, usePlan } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { ListGroup, ListRow, Section, TabScreen, Text } from '../../primitives';
 import { TIER_NAMES } from '../../text';
 import { useTheme } from '../../theme';
 import { OverLimitBanner } from '../plans/OverLimitBanner';
-import { FirstSyncState } from './FirstSyncState';
 import { InviteSection } from './InviteSection';
 import { MemberCard } from './MemberCard';
 import { useLeaveHousehold } from './useLeaveHousehold';

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { formatCount } from '../../../domain/format';
 import { normalizeCode } from '../../../domain/household';
 import { getAuthorName, type HouseholdData, listMembers, listPets } from '../../../domain/householdData';
+import { FirstSyncState } from '../../components';
 import { useAppState, useClient, useHouseholdData, useIsOwner } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -22,7 +23,6 @@ import {
   useToast,
 } from '../../primitives';
 import { getFailureMessage } from '../../text';
-import { FirstSyncState } from './FirstSyncState';
 import { formatInviteCode, isInviteFailure, validateInviteCode } from './inviteText';
 
 const TITLE = 'Join a household';

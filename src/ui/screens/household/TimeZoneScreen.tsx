@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { getAuthorName } from '../../../domain/householdData';
 import { getLocalTime } from '../../../domain/time';
+import { FirstSyncState } from '../../components';
 import { useAction, useAppState, useClient, useFormatter, useHouseholdData, useIsOwner, useNowMs } from '../../hooks';
 import {
   Banner,
@@ -17,7 +18,6 @@ import {
   useConfirm,
   useToast,
 } from '../../primitives';
-import { FirstSyncState } from './FirstSyncState';
 import { getTimeZoneName } from './timeZoneText';
 
 export function TimeZoneScreen(): ReactElement {

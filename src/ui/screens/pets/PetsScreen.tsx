@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../../domain/format';
 import { listPets } from '../../../domain/householdData';
+import { FirstSyncState } from '../../components';
 import { useAppState, useCanEdit, useHouseholdData } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { RootNavigation } from '../../navigation/routes';
 import { EmptyState, IconButton, TabScreen } from '../../primitives';
-import { FirstSyncState } from '../household/FirstSyncState';
 import { OverLimitBanner } from '../plans/OverLimitBanner';
 import { SyncBanner, useIsSyncBannerVisible } from '../today/SyncBanner';
 import { AccessBanner } from './AccessBanner';

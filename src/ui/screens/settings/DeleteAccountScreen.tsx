@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 
 import type { FailureReason } from '../../../data/appClient';
+import { FirstSyncState } from '../../components';
 import { useAppState, useClient, useHouseholdData, useUser } from '../../hooks';
 import { Button, ErrorText, Screen, useConfirm, useToast } from '../../primitives';
 import { getFailureMessage } from '../../text';
-import { FirstSyncState } from '../household/FirstSyncState';
 import { listDeletionEffects } from './deletionText';
 import { Statement } from './Statement';
 

@@ -29,7 +29,7 @@ export function SetupState({ pets }: { pets: Pet[] }): ReactElement {
         illustration={<Illustration scene="together" />}
         title="Add your first pet"
         message="Then add their medications, and everyone at home can see what is due and who gave it."
-        action={{ label: 'Add a pet', icon: Plus, onPress: () => navigation.navigate('PetEditor') }}
+        action={{ label: 'Add pet', icon: Plus, onPress: () => navigation.navigate('PetEditor') }}
       />
     );
   }
@@ -43,7 +43,7 @@ export function SetupState({ pets }: { pets: Pet[] }): ReactElement {
       illustration={<Illustration scene="medication" />}
       title={pets.length === 1 ? `What does ${firstPet.name} take?` : 'No medications yet'}
       message="Add a medication with its times, and Dosetail reminds you when each dose is due."
-      action={{ label: pets.length === 1 ? 'Add a medication' : 'Choose a pet', icon: Plus, onPress: addMedication }}
+      action={{ label: pets.length === 1 ? 'Add medication' : 'Choose a pet', icon: Plus, onPress: addMedication }}
     />
   );
 }

@@ -160,7 +160,7 @@ describe('states', () => {
 
     await act(async () => client.store.setState({ isFirstSyncComplete: false }));
 
-    expect(screen.getByText(/Getting your household's doses/)).toBeOnTheScreen();
+    expect(screen.getByText('Loading your household')).toBeOnTheScreen();
     expect(screen.queryByText('Insulin')).toBeNull();
   });
 

@@ -5,8 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import type { AppState } from '../../../data/appState';
 import { listMedications, listPets, type HouseholdData } from '../../../domain/householdData';
 import { countDaysBetween, getLocalDate, type LocalDate } from '../../../domain/time';
+import { FirstSyncState } from '../../components';
 import { useAppState, useFormatter, useHistoryWindow, useHouseholdData } from '../../hooks';
-import { LoadingState, TabScreen } from '../../primitives';
+import { TabScreen } from '../../primitives';
 import { describeDay } from '../../text';
 import { AsNeededSection } from './AsNeededSection';
 import { BannerStack } from './banners/BannerStack';
@@ -56,9 +57,7 @@ const TodayContent = memo(function TodayContent(props: TodayContentProps): React
     >
       {hasSchedule && <WeekStrip data={data} nowMs={nowMs} selectedDate={date} onSelect={selectDate} />}
       <BannerStack data={bannerData} notices={bannerNotices} />
-      {!isFirstSyncComplete && (
-        <LoadingState message="Getting your household's doses. They appear once this phone knows what has been given." />
-      )}
+      {!isFirstSyncComplete && <FirstSyncState />}
       {isFirstSyncComplete && !hasSchedule && <SetupState pets={listPets(data)} />}
       {hasSchedule && earlierDate !== null && (
         <EarlierDoses date={earlierDate} onBackToToday={() => selectDate(today)} />

@@ -55,9 +55,9 @@ export function useBanners(data: HouseholdData, notices: Notice[]): TodayBanner[
   return compact([
     ...listDoseBanners(context),
     getSessionBanner(context),
+    getPermissionBanner(context),
     getTimeZoneBanner(context),
     ...listLowStockBanners(context),
-    getPermissionBanner(context),
     getPlanLimitBanner(context),
   ]).filter(({ key }) => !dismissedKeys.includes(key));
 }

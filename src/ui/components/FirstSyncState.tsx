@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { useAppState } from '../../hooks';
-import { EmptyState, LoadingState } from '../../primitives';
+import { useAppState } from '../hooks';
+import { EmptyState, LoadingState } from '../primitives';
 
 /** Replaces a screen's body until the first sync completes, while the members, plan and pets can still be missing. */
 export function FirstSyncState(): ReactElement {
