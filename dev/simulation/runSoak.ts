@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 
+import { chunk } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 import { setLogLevel } from 'firebase/firestore';
 import { z } from 'zod';
@@ -9,6 +10,8 @@ import { startStack } from '../stack/startStack';
 import { runSimulation, type RunSummary } from './runSimulation';
 
 const PROGRESS_INTERVAL = 50;
+/** The Firestore emulator slows down with every listener that it has served, so it is restarted. */
+const SEEDS_PER_STACK = 150;
 
 const settingsSchema = z.object({
   SEED: z.coerce
@@ -22,11 +25,10 @@ const settingsSchema = z.object({
 /** Runs the seeds from `SEED` to `SEED + RUN_COUNT - 1`, `CONCURRENCY` households at a time. */
 async function runSoak(): Promise<void> {
   const { SEED, RUN_COUNT, CONCURRENCY } = settingsSchema.parse(process.env);
-  const remainingSeeds = range(SEED, SEED + RUN_COUNT);
   const summaries: RunSummary[] = [];
   const failedSeeds: number[] = [];
 
-  async function runRemainingSeeds(): Promise<void> {
+  async function runRemainingSeeds(remainingSeeds: number[]): Promise<void> {
     for (let seed = remainingSeeds.shift(); seed !== undefined; seed = remainingSeeds.shift()) {
       try {
         summaries.push(await runSimulation(seed));
@@ -42,10 +44,12 @@ async function runSoak(): Promise<void> {
   // The app and the SDK log each injected fault as a warning.
   console.warn = () => undefined;
   setLogLevel('error');
-  const stack = await startStack({ defaultPortOffset: 60 });
   const startedAtMs = Date.now();
   console.log(`Running ${RUN_COUNT} seeds from ${SEED}`);
-  await Promise.all(range(CONCURRENCY).map(runRemainingSeeds)).finally(() => stack.stop());
+  for (const seeds of chunk(range(SEED, SEED + RUN_COUNT), SEEDS_PER_STACK)) {
+    const stack = await startStack({ defaultPortOffset: 60 });
+    await Promise.all(range(CONCURRENCY).map(() => runRemainingSeeds(seeds))).finally(() => stack.stop());
+  }
 
   const getTotal = (field: keyof RunSummary): number => sumBy(summaries, (summary) => summary[field]);
   console.log(
