@@ -59,6 +59,23 @@ describe('a change that keeps failing', () => {
     expect(listPendingTypes(setup)).toEqual(['logDose', 'undoDose']);
   });
 
+  it('holds up the logs that follow a failing stock count of their medication', async () => {
+    const setup = await setUpSync();
+    failRequestsContaining(setup, 'updateMedication');
+    await setup.client.submitChange({
+      type: 'updateMedication',
+      medicationId: 'medication-1',
+      fields: { stockCount: 30 },
+      schedule: {},
+      effectiveFrom: getEffectiveFrom(NOW_MS, 'America/New_York'),
+    });
+
+    await setup.client.logDose(getViewDose(setup.client), 'given');
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(listPendingTypes(setup)).toEqual(['updateMedication', 'logDose']);
+  });
+
   it('holds up the logs of a medication whose creation fails', async () => {
     const setup = await setUpSync();
     const { client } = setup;

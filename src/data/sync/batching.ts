@@ -17,11 +17,15 @@ export function selectBatch(changes: PendingChange[]): Change[] {
   return takeWhile(payloads, (payload) => (batchLength += JSON.stringify(payload).length) <= MAX_BATCH_LENGTH);
 }
 
-/** Returns the dose changes that follow neither their medication's creation nor another change of the same dose. */
+/**
+ * Returns the dose changes that follow neither another change of the same dose, nor their medication's creation or stock
+ * count. A count that arrived after a log would erase that log's deduction.
+ */
 function listIndependentDoseChanges(changes: PendingChange[]): PendingChange[] {
   const blockingKeys = new Set<string>();
   return changes.filter(({ payload }) => {
-    if (payload.type === 'createMedication') blockingKeys.add(payload.medicationId);
+    const isStockCount = payload.type === 'updateMedication' && payload.fields.stockCount !== undefined;
+    if (payload.type === 'createMedication' || isStockCount) blockingKeys.add(payload.medicationId);
     if (!isDoseChange(payload)) return false;
     const isBlocked = blockingKeys.has(payload.medicationId) || blockingKeys.has(getDoseKey(payload));
     blockingKeys.add(getDoseKey(payload));
