@@ -1,7 +1,8 @@
-import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { type DocumentReference, FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { getReference } from './database/collections';
+import { getReference, selectDocuments, type StoredDocuments } from './database/collections';
 import { runTransaction } from './database/transactions';
 import { computeDigest } from './digest';
 import { createRefusal } from './request';
@@ -17,32 +18,51 @@ export const RATE_LIMITS = {
   invitesPerHousehold: { maxCount: 30, windowMs: HOUR_MS },
 };
 type RateLimitName = keyof typeof RATE_LIMITS;
+type Counter = StoredDocuments['rateLimits'];
+
+/** The next window's counter exists when a concurrent request has crossed the boundary. */
+const COUNTED_WINDOW_OFFSETS = [-1, 0, 1];
+
+function getCounterReference(name: RateLimitName, key: string, instantMs: number): DocumentReference<Counter> {
+  const { windowMs } = RATE_LIMITS[name];
+  const windowEndMs = (Math.floor(instantMs / windowMs) + 1) * windowMs;
+  return getReference('rateLimits', computeDigest(name, key, String(windowEndMs)));
+}
+
+/** Returns at least the number of requests in the last `windowMs`: a counter counts in full until its `purgeAt`. */
+async function fetchRequestCount(name: RateLimitName, key: string, nowMs: number): Promise<number> {
+  const references = COUNTED_WINDOW_OFFSETS.map((offset) =>
+    getCounterReference(name, key, nowMs + offset * RATE_LIMITS[name].windowMs),
+  );
+  const counters = selectDocuments(await getFirestore().getAll(...references), 'rateLimits');
+  return sumBy(counters, ({ count, purgeAt }) => (purgeAt.toMillis() > nowMs ? count : 0));
+}
 
 /**
- * Counts one request against each named limit for its key, in fixed windows, or refuses with `rateLimited`.
- * The increments follow no transactional read, so a flood waits for no lock, and a refusal costs no write.
+ * Counts one request against each named limit for its key, or refuses with `rateLimited`. No period of `windowMs` admits
+ * more than `maxCount`. The increments follow no transactional read, so a flood waits for no lock, and a refusal costs
+ * no write.
  */
 export async function consumeRateLimits(keys: Partial<Record<RateLimitName, string>>, nowMs: number): Promise<void> {
-  const counters = (Object.entries(keys) as [RateLimitName, string][]).map(([name, key]) => {
-    const { maxCount, windowMs } = RATE_LIMITS[name];
-    const windowEndMs = (Math.floor(nowMs / windowMs) + 1) * windowMs;
-    const reference = getReference('rateLimits', computeDigest(name, key, String(windowEndMs)));
-    return { name, maxCount, windowEndMs, reference };
-  });
+  const limits = Object.entries(keys) as [RateLimitName, string][];
 
   async function assertCapacity(addedCount: number): Promise<void> {
-    const snapshots = await getFirestore().getAll(...counters.map(({ reference }) => reference));
-    const exceeded = counters.find(
-      ({ maxCount }, index) => Number(snapshots[index]?.get('count') ?? 0) + addedCount > maxCount,
+    await Promise.all(
+      limits.map(async ([name, key]) => {
+        const { maxCount, windowMs } = RATE_LIMITS[name];
+        if ((await fetchRequestCount(name, key, nowMs)) + addedCount > maxCount) {
+          throw createRefusal('rateLimited', `${name} allows ${maxCount} requests in ${windowMs} ms`);
+        }
+      }),
     );
-    if (exceeded) throw createRefusal('rateLimited', `${exceeded.name} allows ${exceeded.maxCount} requests a window`);
   }
 
   await assertCapacity(1);
   await runTransaction(async (transaction) => {
-    for (const { reference, windowEndMs } of counters) {
-      const counter = { count: FieldValue.increment(1), purgeAt: Timestamp.fromMillis(windowEndMs) };
-      transaction.set(reference, counter, { merge: true });
+    for (const [name, key] of limits) {
+      const purgeAt = Timestamp.fromMillis(nowMs + RATE_LIMITS[name].windowMs);
+      const reference = getCounterReference(name, key, nowMs);
+      transaction.set(reference, { count: FieldValue.increment(1), purgeAt }, { merge: true });
     }
   });
   // Concurrent requests all pass the first check.

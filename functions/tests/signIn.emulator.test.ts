@@ -33,11 +33,8 @@ async function startSignIn(email = generateEmail()) {
   return { email, code, wrongCode, verify };
 }
 
-/** Uses up a limit for this window and the next, so that the test cannot straddle a window's end. */
-async function exhaustRateLimit(name: keyof typeof RATE_LIMITS, key: string) {
-  const { maxCount, windowMs } = RATE_LIMITS[name];
-  const requestTimes = [Date.now(), Date.now() + windowMs].flatMap((nowMs) => Array<number>(maxCount).fill(nowMs));
-  await Promise.allSettled(requestTimes.map((nowMs) => consumeRateLimits({ [name]: key }, nowMs)));
+async function exhaustRateLimit(name: keyof typeof RATE_LIMITS, key: string, nowMs = Date.now()) {
+  await Promise.all(range(RATE_LIMITS[name].maxCount).map(() => consumeRateLimits({ [name]: key }, nowMs)));
 }
 
 beforeAll(() => {
@@ -187,18 +184,31 @@ describe('verifyCode', () => {
 });
 
 describe('rate limits', () => {
-  it('allow 5 codes an address in 15 minutes, and more in the next window', async () => {
+  it.each([
+    ['at the start of a window', HOUR_MS],
+    ['at the end of a window', HOUR_MS - 1],
+  ])('refuse a sixth code for 15 minutes after five %s', async (_, burstAtMs) => {
     const keys = { codesPerEmail: generateEmail() };
-    for (let index = 0; index < 5; index++) await consumeRateLimits(keys, HOUR_MS);
+    await exhaustRateLimit('codesPerEmail', keys.codesPerEmail, burstAtMs);
 
-    await expect(consumeRateLimits(keys, HOUR_MS + 14 * MINUTE_MS)).rejects.toThrow('codesPerEmail');
-    await expect(consumeRateLimits(keys, HOUR_MS + 15 * MINUTE_MS)).resolves.toBeUndefined();
+    await expect(consumeRateLimits(keys, burstAtMs + 1)).rejects.toThrow('codesPerEmail');
+    await expect(consumeRateLimits(keys, burstAtMs + 15 * MINUTE_MS - 1)).rejects.toThrow('codesPerEmail');
+    await expect(consumeRateLimits(keys, burstAtMs + 15 * MINUTE_MS)).resolves.toBeUndefined();
   });
 
-  it('admit no more than the limit from a simultaneous flood', async () => {
+  it('count a request that arrives after others from the next window', async () => {
+    const email = generateEmail();
+    await exhaustRateLimit('codesPerEmail', email, HOUR_MS);
+
+    await expect(consumeRateLimits({ codesPerEmail: email }, HOUR_MS - 1)).rejects.toThrow('codesPerEmail');
+  });
+
+  it('admit no more than the limit from simultaneous requests on both sides of a window boundary', async () => {
     const keys = { codesPerEmail: generateEmail() };
 
-    const outcomes = await Promise.all(range(30).map(() => getOutcome(consumeRateLimits(keys, HOUR_MS))));
+    const outcomes = await Promise.all(
+      range(30).map((index) => getOutcome(consumeRateLimits(keys, HOUR_MS - (index % 2)))),
+    );
 
     expect(outcomes.filter((outcome) => outcome === 'accepted').length).toBeLessThanOrEqual(5);
   });
