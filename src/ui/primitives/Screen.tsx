@@ -62,6 +62,8 @@ function Layout(props: LayoutProps & { header?: ReactNode; bottomInset: number }
 interface ScreenProps extends LayoutProps {
   /** Without a title the screen has no header. */
   title?: string;
+  /** Under the title, such as the name of the pet that the screen is about. */
+  subtitle?: string;
   /** One `IconButton`. */
   headerRight?: ReactNode;
   /** Replaces going back. */
@@ -69,23 +71,23 @@ interface ScreenProps extends LayoutProps {
 }
 
 /** A pushed screen: a back chevron and a centered title above the body. */
-export function Screen({ title, headerRight, onBack, ...props }: ScreenProps): ReactElement {
+export function Screen({ title, subtitle, headerRight, onBack, ...props }: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const header = title !== undefined && (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ChevronLeft} aria-label="Back" onPress={onBack ?? navigation.goBack} />
-      <Text
-        variant="subheading"
-        role="heading"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.headerTitle}
-      >
-        {title}
-      </Text>
+      <Stack flex gap="none">
+        <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="secondary" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
       <View style={styles.headerSide}>{headerRight}</View>
     </Row>
   );
@@ -124,7 +126,6 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flex: 1 },
   content: { ...column, flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   header: { ...column, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  headerTitle: { flex: 1 },
   headerSide: { minWidth: sizes.touchTarget },
   tabHeader: { paddingTop: spacing.sm },
   footer: { paddingTop: spacing.md, borderTopWidth: sizes.outline, borderTopColor: colors.outline },

@@ -56,7 +56,7 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
   const isTextLarge = useIsTextLarge();
   const titleText = (
     <Stack gap="none">
-      <Text variant="subheading" role="heading">
+      <Text variant="subheading" role="heading" fullWidth={isTextLarge}>
         {title}
       </Text>
       {!!subtitle && <Text variant="secondary">{subtitle}</Text>}

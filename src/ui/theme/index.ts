@@ -2,3 +2,4 @@ export * from './ThemeProvider';
 export * from './themes';
 export * from './tokens';
 export * from './useIsTextLarge';
+export * from './wordFit';

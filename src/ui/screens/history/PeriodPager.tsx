@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 
 import { IconButton, Row, Text, useAnnouncement } from '../../primitives';
 
+/** Keeps the title on one line between the buttons of a narrow phone. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 interface PeriodPagerProps {
   title: string;
   /** Completes the button labels "Previous …" and "Next …". */
@@ -27,7 +30,7 @@ export function PeriodPager({ title, periodName, periods, value, onChange }: Per
         disabled={!previous}
         onPress={() => onChange(previous ?? value)}
       />
-      <Text variant="subheading" role="heading" align="center">
+      <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {title}
       </Text>
       <IconButton

@@ -23,7 +23,11 @@ export function MedicationTitle({ medication, subtitle, isHeading, trailing }: M
     <Row>
       {!isTextLarge && <MedicationIcon form={medication.form} size={isHeading ? 'lg' : 'md'} tone={petColors} />}
       <Stack flex gap="none">
-        <Text variant={isTextLarge ? 'bodyStrong' : variant} role={isHeading ? 'heading' : undefined}>
+        <Text
+          variant={isTextLarge ? 'bodyStrong' : variant}
+          role={isHeading ? 'heading' : undefined}
+          fullWidth={isTextLarge}
+        >
           {medication.name}
         </Text>
         <Text variant="secondary">{subtitle}</Text>

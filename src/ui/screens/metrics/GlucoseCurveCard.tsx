@@ -1,5 +1,6 @@
 import Triangle from 'lucide-react-native/icons/triangle';
 import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
 
 import { describeCurveDose, type GlucoseCurve } from '../../../domain/metrics/glucoseCurve';
 import type { LocalDate } from '../../../domain/time';
@@ -43,7 +44,9 @@ export function GlucoseCurveCard({ curve, dates, onChangeDate }: GlucoseCurveCar
         </Text>
         {givenEntries.map((entry) => (
           <Row key={entry.logId} gap="sm">
-            <Triangle aria-hidden size={iconSizes.xs} color={colors.warning} fill={colors.warning} />
+            <View aria-hidden>
+              <Triangle size={iconSizes.xs} color={colors.warning} fill={colors.warning} />
+            </View>
             <Text tabular>{describeCurveDose(data, entry, formatter)}</Text>
           </Row>
         ))}

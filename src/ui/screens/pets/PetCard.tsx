@@ -52,14 +52,16 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
       <PetCover pet={pet} height={COVER_HEIGHT} />
       <Stack padding="lg" gap="sm">
         <Row justify="space-between" align="baseline" gap="xs" wrap>
-          <Text variant="heading">{pet.name}</Text>
+          <Text variant="heading" fullWidth>
+            {pet.name}
+          </Text>
           <Text color="textSubtle">{petText}</Text>
         </Row>
         {nextText && (
           <Row gap="sm">
             {!isTextLarge && <Icon icon={Clock} size="sm" color="accent" />}
             <Stack flex>
-              <Text variant="secondaryStrong" tabular>
+              <Text variant="secondaryStrong" tabular fullWidth={isTextLarge}>
                 {nextText}
               </Text>
             </Stack>

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { CONDITION_LABELS } from '../../../domain/metrics/metricText';
 import type { Pet } from '../../../domain/pet';
-import { describePet } from '../../../domain/petText';
+import { describePet, SPECIES_LABELS } from '../../../domain/petText';
 import { useCanEdit, usePetColors, usePlan, useToday } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Badge, Card, IconButton, ListGroup, ListRow, Row, Screen, Section, Stack, Text } from '../../primitives';
@@ -23,6 +23,8 @@ import { AccessBanner } from './AccessBanner';
 import { PetCover } from './PetCover';
 
 const COVER_HEIGHT = 200;
+/** A longer name would fill several lines of the fixed header, and the card under it has the name in full. */
+const MAX_TITLE_LENGTH = 20;
 
 function PetHeader({ pet }: { pet: Pet }): ReactElement {
   const petColors = usePetColors(pet.id);
@@ -32,7 +34,7 @@ function PetHeader({ pet }: { pet: Pet }): ReactElement {
       <PetCover pet={pet} height={COVER_HEIGHT} />
       <Stack padding="lg" gap="sm">
         <Row justify="space-between" align="baseline" gap="xs" wrap>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" fullWidth>
             {pet.name}
           </Text>
           <Text color="textSubtle">{describePet(pet, today)}</Text>
@@ -99,7 +101,11 @@ export function PetDetailScreen({ route, navigation }: ScreenProps<'PetDetail'>)
   return (
     <PetGuard petId={petId} title="Pet">
       {(pet) => (
-        <Screen title={pet.name} headerRight={canEdit && editButton} footer={isSyncBannerVisible && <SyncBanner />}>
+        <Screen
+          title={pet.name.length > MAX_TITLE_LENGTH ? SPECIES_LABELS[pet.species] : pet.name}
+          headerRight={canEdit && editButton}
+          footer={isSyncBannerVisible && <SyncBanner />}
+        >
           <PetHeader pet={pet} />
           <OverLimitBanner />
           <MedicationList pet={pet} />
