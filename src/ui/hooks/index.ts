@@ -5,3 +5,4 @@ export { useHistoryWindow } from './useHistoryWindow';
 export { useCanEdit, useHouseholdData, useHouseholdSelector, useIsOwner, usePlan, useUser } from './useHousehold';
 export { usePetColors } from './usePetColors';
 export { useFormatter, useNowMs, useTimeZone, useToday } from './useTime';
+export { useWeekRowInset } from './useWeekRowInset';

@@ -8,12 +8,13 @@ import { View } from 'react-native';
 
 import { type DayStatus, getMonthRange, type HistoryDay } from '../../../domain/history/historyMonth';
 import { addDays, getWeekday, listDates, type LocalDate, type Month } from '../../../domain/time';
-import { useFormatter } from '../../hooks';
+import { useFormatter, useWeekRowInset } from '../../hooks';
 import { Icon, type IconComponent, Pressable, Row, Stack, Text } from '../../primitives';
-import { createStyles, iconSizes, radii, sizes, spacing, type Tone, useTheme } from '../../theme';
+import { createStyles, radii, sizes, spacing, type Tone, useTheme } from '../../theme';
 
 const DAYS_PER_WEEK = 7;
 const MAX_CELL_FONT_SCALE = 1.4;
+const CELL_PADDING = spacing.xs / 2;
 
 interface DayMark {
   label: string;
@@ -62,7 +63,7 @@ function DayCell({ date, status, isSelected, onPress }: DayCellProps): ReactElem
       <Text variant="secondaryStrong" color={mark ? 'text' : 'textSubtle'} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
         {Number(date.slice(8))}
       </Text>
-      <View style={styles.iconSlot}>{mark && <MarkIcon mark={mark} />}</View>
+      {mark && <MarkIcon mark={mark} />}
     </View>
   );
   if (!mark) {
@@ -91,6 +92,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, days, selectedDate, onSelect }: MonthGridProps): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
+  const gutterOverlap = Math.max(CELL_PADDING, spacing.gutter - useWeekRowInset());
   const { startDate, endDate } = getMonthRange(month);
   const getColumnIndex = (date: LocalDate): number =>
     (getWeekday(date) - formatter.locale.firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
@@ -114,10 +116,17 @@ export function MonthGrid({ month, days, selectedDate, onSelect }: MonthGridProp
 
   return (
     <Stack>
-      <View style={styles.grid}>
+      <View style={{ marginHorizontal: -gutterOverlap }}>
         <Row gap="none" aria-hidden>
           {gridDates.slice(0, DAYS_PER_WEEK).map((date) => (
-            <Text key={date} variant="caption" color="textSubtle" align="center" style={styles.cell}>
+            <Text
+              key={date}
+              variant="caption"
+              color="textSubtle"
+              align="center"
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              style={styles.cell}
+            >
               {formatter.formatDate(date, 'weekdayInitial')}
             </Text>
           ))}
@@ -132,7 +141,9 @@ export function MonthGrid({ month, days, selectedDate, onSelect }: MonthGridProp
         {Object.values(LEGEND_MARKS).map((mark) => (
           <Row key={mark.label} gap="xs">
             <MarkIcon mark={mark} />
-            <Text variant="secondary">{mark.label}</Text>
+            <Text variant="secondary" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+              {mark.label}
+            </Text>
           </Row>
         ))}
       </Row>
@@ -140,10 +151,7 @@ export function MonthGrid({ month, days, selectedDate, onSelect }: MonthGridProp
   );
 }
 
-const CELL_PADDING = spacing.xs / 2;
-
 const useStyles = createStyles(({ colors }) => ({
-  grid: { marginHorizontal: -CELL_PADDING },
   cell: { flex: 1, padding: CELL_PADDING },
   tile: {
     minHeight: sizes.touchTarget - 2 * CELL_PADDING,
@@ -156,6 +164,5 @@ const useStyles = createStyles(({ colors }) => ({
   future: { borderColor: colors.background },
   hidden: { borderStyle: 'dashed' },
   selected: { borderColor: colors.text, borderWidth: 2 * sizes.outline },
-  iconSlot: { height: iconSizes.xs },
   legend: { rowGap: spacing.xs },
 }));

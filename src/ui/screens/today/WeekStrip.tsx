@@ -1,13 +1,13 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { listDosesOnDate } from '../../../domain/doses/dose';
 import { countDoses, RECENT_DAY_COUNT, type DoseCounts } from '../../../domain/doses/today';
 import type { HouseholdData } from '../../../domain/householdData';
 import { addDays, countDaysBetween, listDates, type LocalDate } from '../../../domain/time';
-import { useFormatter, useHistory, useHistoryWindow, useToday } from '../../hooks';
+import { useFormatter, useHistory, useHistoryWindow, useToday, useWeekRowInset } from '../../hooks';
 import { Icon, Pressable, Text } from '../../primitives';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { describeCounts } from './countText';
@@ -74,6 +74,7 @@ export const WeekStrip = memo(function WeekStrip({
   const styles = useStyles();
   const { timeZone } = useFormatter();
   const today = useToday();
+  const paddingHorizontal = Math.max(spacing.md, useWeekRowInset());
   const historyWindow = useHistoryWindow();
   const pageIndex = Math.floor(countDaysBetween(selectedDate, today) / RECENT_DAY_COUNT);
   const pageStartDate = addDays(today, 1 - (pageIndex + 1) * RECENT_DAY_COUNT);
@@ -83,26 +84,48 @@ export const WeekStrip = memo(function WeekStrip({
   const isRangeReady = useHistory(range).status === 'ready';
   const isLoaded = useDeferredValue(isRangeReady) && isRangeReady;
 
+  // Only the first or the last day can lie outside a narrow screen.
+  const scrollRef = useRef<ScrollView>(null);
+  const selectedIndex = countDaysBetween(startDate, selectedDate);
+  const revealSelectedDay = useCallback(() => {
+    if (selectedIndex === 0) scrollRef.current?.scrollTo({ x: 0, animated: false });
+    if (selectedIndex === RECENT_DAY_COUNT - 1) scrollRef.current?.scrollToEnd({ animated: false });
+  }, [selectedIndex]);
+  useEffect(revealSelectedDay, [revealSelectedDay]);
+
   return (
-    <View role="radiogroup" aria-label="Day" style={styles.strip}>
-      {listDates(range).map((date) => (
-        <DayButton
-          key={date}
-          date={date}
-          counts={isLoaded ? countDoses(listDosesOnDate(data, date, timeZone), nowMs) : null}
-          isSelected={date === selectedDate}
-          onSelect={onSelect}
-        />
-      ))}
-    </View>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealSelectedDay}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.scrollContent, { paddingHorizontal }]}
+    >
+      <View role="radiogroup" aria-label="Day" style={styles.strip}>
+        {listDates(range).map((date) => (
+          <DayButton
+            key={date}
+            date={date}
+            counts={isLoaded ? countDoses(listDosesOnDate(data, date, timeZone), nowMs) : null}
+            isSelected={date === selectedDate}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+    </ScrollView>
   );
 });
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  // Seven touch targets need part of the gutters on a narrow phone.
-  strip: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  // The days keep a full touch target, so they scroll in a window narrower than 360.
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  scrollContent: { flexGrow: 1 },
+  strip: { flexDirection: 'row', flexGrow: 1 },
   day: {
-    flex: 1,
+    flexGrow: 1,
+    width: sizes.touchTarget,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
