@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import type { Pet } from '../../domain/pet';
 import { artworkColors, useTheme, type Theme } from '../theme';
 import { SittingPet, SleepingPet } from './poses';
 
@@ -9,7 +10,9 @@ const VIEW_BOX_WIDTH = 260;
 const VIEW_BOX_HEIGHT = 180;
 const LINE = { strokeWidth: 3, strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' } as const;
 
-type SceneProps = Pick<Theme, 'colors'>;
+interface SceneProps extends Pick<Theme, 'colors'> {
+  species: Pet['species'];
+}
 
 function Together({ colors }: SceneProps): ReactElement {
   return (
@@ -25,11 +28,11 @@ function Together({ colors }: SceneProps): ReactElement {
   );
 }
 
-function Medication({ colors }: SceneProps): ReactElement {
+function Medication({ colors, species }: SceneProps): ReactElement {
   return (
     <G>
-      <G transform="translate(54 24)">
-        <SittingPet species="cat" collarColor={colors.accent} />
+      <G transform={species === 'cat' ? 'translate(54 24)' : 'translate(150 24) scale(-1 1)'}>
+        <SittingPet species={species} collarColor={colors.accent} />
       </G>
       <Rect x={158} y={104} width={46} height={60} rx={10} fill={colors.accent} />
       <Rect x={154} y={90} width={54} height={16} rx={5} fill={colors.textSubtle} />
@@ -39,7 +42,7 @@ function Medication({ colors }: SceneProps): ReactElement {
   );
 }
 
-function Records({ colors }: SceneProps): ReactElement {
+function Records({ colors, species }: SceneProps): ReactElement {
   return (
     <G>
       <Rect
@@ -55,8 +58,8 @@ function Records({ colors }: SceneProps): ReactElement {
       <Rect x={65} y={66} width={30} height={12} rx={5} fill={colors.textSubtle} />
       <Path d="M57 122l14-16 12 9 19-21" {...LINE} stroke={colors.accent} />
       <Path d="M57 137h45M57 148h28" {...LINE} stroke={colors.outline} />
-      <G transform="translate(116 24)">
-        <SittingPet species="dog" collarColor={colors.accent} />
+      <G transform={species === 'dog' ? 'translate(116 24)' : 'translate(216 24) scale(-1 1)'}>
+        <SittingPet species={species} collarColor={colors.accent} />
       </G>
     </G>
   );
@@ -80,11 +83,13 @@ const SCENES = { together: Together, medication: Medication, records: Records, a
 
 interface IllustrationProps {
   scene: keyof typeof SCENES;
+  /** The animal in a scene with one pet. It is mirrored as needed, so that its tail clears the object beside it. */
+  species?: Pet['species'];
   /** The picture shrinks below this to fit its parent. */
   width?: number;
 }
 
-export function Illustration({ scene, width = VIEW_BOX_WIDTH }: IllustrationProps): ReactElement {
+export function Illustration({ scene, species = 'dog', width = VIEW_BOX_WIDTH }: IllustrationProps): ReactElement {
   const { colors, tones } = useTheme();
   const Scene = SCENES[scene];
   return (
@@ -95,7 +100,7 @@ export function Illustration({ scene, width = VIEW_BOX_WIDTH }: IllustrationProp
         <Circle cx={236} cy={44} r={6} fill={tones.accent.border} />
         <Circle cx={246} cy={70} r={2.5} fill={tones.accent.border} />
         <Path d="M20 165h220" {...LINE} stroke={colors.outline} />
-        <Scene colors={colors} />
+        <Scene colors={colors} species={species} />
       </Svg>
     </View>
   );

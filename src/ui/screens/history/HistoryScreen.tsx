@@ -60,7 +60,7 @@ function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicat
 
   const header = (
     <Stack gap="lg">
-      <OfflineBanner message="Doses that others log won't show yet." />
+      {history.status === 'ready' && <OfflineBanner message="Doses that others log won't show yet." />}
       {medications.length > 1 && (
         <ChipGroup
           scroll
@@ -97,14 +97,14 @@ function HistoryContent({ pet, initialMedicationId }: { pet: Pet; initialMedicat
   );
   const emptyState = (
     <EmptyState
-      illustration={<Illustration scene="records" width={160} />}
+      illustration={<Illustration scene="records" species={pet.species} width={160} />}
       title={selectedDate ? 'Nothing logged yet' : 'No doses this month'}
       message="Given, skipped and missed doses appear here, with who logged them and when."
     />
   );
 
   return (
-    <Screen title={`History · ${pet.name}`} scroll={false}>
+    <Screen title="History" subtitle={pet.name} scroll={false}>
       <RecordList
         data={listedDays}
         renderItem={renderDay}

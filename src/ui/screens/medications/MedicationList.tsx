@@ -42,7 +42,7 @@ export function MedicationList({ pet }: { pet: Pet }): ReactElement {
         {activeMedications.length === 0 && (
           <Card>
             <EmptyState
-              illustration={<Illustration scene="medication" width={ILLUSTRATION_WIDTH} />}
+              illustration={<Illustration scene="medication" species={pet.species} width={ILLUSTRATION_WIDTH} />}
               title={inactiveMedications.length > 0 ? 'No active medications' : 'No medications yet'}
               message={
                 canEdit

@@ -37,7 +37,7 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
   const view = useMetricView(pet, type);
   const { series, curve, recordedDates, dayCount } = view;
 
-  const title = `${getMetricTitle(type)} · ${pet.name}`;
+  const title = getMetricTitle(type);
   const isTiming = useSeizureTimer(pet.id).startMs !== null && type === 'seizure';
   const restriction = getMetricRestriction(plan, type);
   const footer = restriction ? (
@@ -52,10 +52,10 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
 
   if (history.status !== 'ready' || recordedDates.length === 0) {
     return (
-      <Screen title={title} footer={footer}>
+      <Screen title={title} subtitle={pet.name} footer={footer}>
         {history.status === 'ready' ? (
           <EmptyState
-            illustration={<Illustration scene="records" />}
+            illustration={<Illustration scene="records" species={pet.species} />}
             title={`No entries in the last ${plan.historyDays} days`}
             message={restriction ? `${RESTRICTION_TEXTS[restriction].title}.` : 'Log one to start the chart.'}
           />
@@ -101,7 +101,7 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
   );
 
   return (
-    <Screen title={title} footer={footer} scroll={false}>
+    <Screen title={title} subtitle={pet.name} footer={footer} scroll={false}>
       <RecordList
         data={entries}
         keyExtractor={({ id }) => id}

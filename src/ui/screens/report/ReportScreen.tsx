@@ -57,7 +57,7 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
   );
 
   return (
-    <Screen title={`${TITLE} · ${pet.name}`} footer={footer}>
+    <Screen title={TITLE} subtitle={pet.name} footer={footer}>
       {isReady && (
         <OfflineBanner message="You can still export. Anything logged on other phones since the last sync won't be included." />
       )}
@@ -79,7 +79,7 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
       )}
       {isEmpty && (
         <EmptyState
-          illustration={<Illustration scene="records" width={140} />}
+          illustration={<Illustration scene="records" species={pet.species} width={140} />}
           title="Nothing to report"
           message="There are no doses or health records in this period. Choose another, or log something first."
         />

@@ -40,7 +40,7 @@ export function SetupState({ pets }: { pets: Pet[] }): ReactElement {
   };
   return (
     <EmptyState
-      illustration={<Illustration scene="medication" />}
+      illustration={<Illustration scene="medication" species={firstPet.species} />}
       title={pets.length === 1 ? `What does ${firstPet.name} take?` : 'No medications yet'}
       message="Add a medication with its times, and Dosetail reminds you when each dose is due."
       action={{ label: pets.length === 1 ? 'Add medication' : 'Choose a pet', icon: Plus, onPress: addMedication }}
