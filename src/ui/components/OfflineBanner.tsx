@@ -9,3 +9,8 @@ export function OfflineBanner({ message }: { message: string }): ReactElement | 
   const isOffline = useAppState((state) => state.isOffline);
   return isOffline ? <Banner tone="neutral" icon={CloudOff} title="You're offline" message={message} /> : null;
 }
+
+/** For a screen whose edits wait in the queue. */
+export function OfflineEditBanner(): ReactElement {
+  return <OfflineBanner message="Changes are saved on this phone, and reach the others when you're back online." />;
+}

@@ -4,5 +4,5 @@ export { FirstSyncState } from './FirstSyncState';
 export { LoggedStatus, useHasUnsyncedEntry } from './LoggedStatus';
 export { MedicationIcon } from './MedicationIcon';
 export { MemberAvatar } from './MemberAvatar';
-export { OfflineBanner } from './OfflineBanner';
+export { OfflineBanner, OfflineEditBanner } from './OfflineBanner';
 export { PetAvatar } from './PetAvatar';

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Banner, Button, ListGroup, Section, Sheet, Text, useCloseSheet } from '../../primitives';
 import { createGivenReport } from './doseForm';
 import { DoseFormSheet, type SheetHeader } from './DoseFormSheet';
-import { Instructions } from './DoseOverview';
+import { DoseOfflineBanner, Instructions } from './DoseOverview';
 import { describeLastGiven } from './lastGivenText';
 import { UnavailableSheet } from './UnavailableSheet';
 import { useClearToast } from './useClearToast';
@@ -56,18 +56,21 @@ export function AsNeededDoseScreen({ route }: ScreenProps<'AsNeededDose'>): Reac
     leading: <PetAvatar pet={pet} size={44} />,
   };
   const summary = (
-    <Banner
-      tone={isWithinMinInterval ? 'warning' : 'accent'}
-      icon={Clock}
-      title={describeLastGiven(data, lastEntry, nowMs)}
-      message={`${formatCount(countIn24Hours, 'dose')} in the last 24 hours`}
-    >
-      {minIntervalHours !== null && (
-        <Text variant="secondary">
-          The label says to wait {formatter.formatNumber(minIntervalHours)} h between doses
-        </Text>
-      )}
-    </Banner>
+    <>
+      <Banner
+        tone={isWithinMinInterval ? 'warning' : 'accent'}
+        icon={Clock}
+        title={describeLastGiven(data, lastEntry, nowMs)}
+        message={`${formatCount(countIn24Hours, 'dose')} in the last 24 hours`}
+      >
+        {minIntervalHours !== null && (
+          <Text variant="secondary">
+            The label says to wait {formatter.formatNumber(minIntervalHours)} h between doses
+          </Text>
+        )}
+      </Banner>
+      <DoseOfflineBanner />
+    </>
   );
 
   const saveReport = ({ action, ...report }: DoseReport): Promise<boolean> =>

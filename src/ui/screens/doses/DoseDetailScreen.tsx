@@ -7,7 +7,7 @@ import type { LogAnswer } from '../../../domain/changes/change';
 import type { DoseAction, DoseEntry, DoseReport } from '../../../domain/doses/doseEntry';
 import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import type { Pet } from '../../../domain/pet';
-import { LoggedStatus, OfflineBanner, PetAvatar } from '../../components';
+import { LoggedStatus, PetAvatar } from '../../components';
 import {
   useAction,
   useClient,
@@ -123,7 +123,6 @@ function DoseSheet({ dose, medication, pet }: { dose: Dose; medication: Medicati
   return (
     <Sheet {...header} footer={footer}>
       <DoseStatusBanner dose={dose} />
-      {isUnlogged && <OfflineBanner message="This phone can't tell whether someone else has just given it." />}
       {dose.entries.map((entry) => (
         <DoseEntryCard
           key={entry.logId}

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { findLastGivenEntry, getDoseStatus, type Dose } from '../../../domain/doses/dose';
 import { listDuplicateEntries } from '../../../domain/doses/doseEntry';
 import { getAuthorName } from '../../../domain/householdData';
+import { OfflineBanner } from '../../components';
 import { useHouseholdData, useNowMs, useUser } from '../../hooks';
 import { Banner, Icon, Row, Text } from '../../primitives';
 import { describeLastGiven } from './lastGivenText';
@@ -22,6 +23,10 @@ export function Instructions({ text }: { text: string | null }): ReactElement | 
   );
 }
 
+export function DoseOfflineBanner(): ReactElement {
+  return <OfflineBanner message="This phone can't tell whether someone else has just given it." />;
+}
+
 /** Says that a dose is unlogged, or that more than one member logged it as given. */
 export function DoseStatusBanner({ dose }: { dose: Dose }): ReactElement | null {
   const data = useHouseholdData();
@@ -32,12 +37,15 @@ export function DoseStatusBanner({ dose }: { dose: Dose }): ReactElement | null 
   if (dose.entries.length === 0) {
     const isMissed = getDoseStatus(dose, nowMs) === 'missed';
     return (
-      <Banner
-        tone={isMissed ? 'danger' : 'accent'}
-        icon={isMissed ? ClockAlert : Clock}
-        title={isMissed ? 'Missed: nobody has logged this dose' : 'Not logged yet'}
-        message={describeLastGiven(data, findLastGivenEntry(data, dose.medicationId), nowMs)}
-      />
+      <>
+        <Banner
+          tone={isMissed ? 'danger' : 'accent'}
+          icon={isMissed ? ClockAlert : Clock}
+          title={isMissed ? 'Missed: nobody has logged this dose' : 'Not logged yet'}
+          message={describeLastGiven(data, findLastGivenEntry(data, dose.medicationId), nowMs)}
+        />
+        <DoseOfflineBanner />
+      </>
     );
   }
 

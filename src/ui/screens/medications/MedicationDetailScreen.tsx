@@ -13,6 +13,7 @@ import { useCanEdit, useHouseholdData, useToday } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Button, IconButton, ListGroup, ListRow, Screen, Section } from '../../primitives';
 import { AccessBanner } from '../pets/AccessBanner';
+import { SyncBanner, useIsSyncBannerVisible } from '../today/SyncBanner';
 import { ChangesSection } from './ChangesSection';
 import { DeletedMedication } from './DeletedMedication';
 import { DosesSection } from './DosesSection';
@@ -24,6 +25,7 @@ import { useMedicationActions } from './useMedicationActions';
 function MedicationDetail({ medication, pet }: { medication: Medication; pet: Pet }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const canEdit = useCanEdit();
+  const isSyncBannerVisible = useIsSyncBannerVisible();
   const status = getMedicationStatus(medication, useToday());
   const schedule = getCurrentSchedule(medication);
   const { stopMedication, resumeMedication, deleteMedication } = useMedicationActions(medication);
@@ -41,6 +43,7 @@ function MedicationDetail({ medication, pet }: { medication: Medication; pet: Pe
       scrollRef={scrollRef}
       title="Medication"
       headerRight={canEdit && <IconButton icon={Pencil} aria-label="Edit medication" onPress={openEditor} />}
+      footer={isSyncBannerVisible && <SyncBanner />}
     >
       <MedicationHeader medication={medication} pet={pet} />
       {canEdit && status === 'stopped' && <Button label="Resume" icon={Play} onPress={resumeMedication} />}

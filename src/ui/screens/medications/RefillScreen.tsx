@@ -7,7 +7,7 @@ import { findLiveDocument } from '../../../domain/householdData';
 import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
 import { addStock } from '../../../domain/medications/stock';
 import { formatStock, getStockUnitLabel } from '../../../domain/medications/supplyText';
-import { MedicationIcon } from '../../components';
+import { MedicationIcon, OfflineEditBanner } from '../../components';
 import { useAction, useCanEdit, useClient, useFormatter, useHouseholdData, usePetColors } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -97,6 +97,7 @@ function RefillForm({ medication, petName }: { medication: Medication; petName?:
           <StockLevel medication={previewMedication} supplyText={supplyText} isLarge />
         </Card>
       )}
+      <OfflineEditBanner />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { CONDITION_METRICS } from '../../../domain/metrics/metric';
 import { CONDITION_LABELS, getMetricTitle } from '../../../domain/metrics/metricText';
 import { type Condition, conditionSchema, type Pet } from '../../../domain/pet';
+import { OfflineEditBanner } from '../../components';
 import { useAction, useCanEdit, useClient, usePlan } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Badge, Banner, Button, Card, IconBadge, Row, Screen, Text, useToast } from '../../primitives';
@@ -13,9 +14,6 @@ import { RESTRICTION_TEXTS } from '../../text';
 import { createStyles } from '../../theme';
 import { PetGuard } from '../history/PetGuard';
 import { CONDITION_ICONS, METRIC_ICONS } from './metricIcons';
-
-/** "Hyperthyroidism" is one word, and must fit the narrowest phone. */
-const MAX_TITLE_SCALE = 1.7;
 
 function TemplateCard({ pet, condition }: { pet: Pet; condition: Condition }): ReactElement {
   const styles = useStyles();
@@ -39,7 +37,7 @@ function TemplateCard({ pet, condition }: { pet: Pet; condition: Condition }): R
     <Card style={isActive && styles.activeCard}>
       <Row wrap>
         <IconBadge icon={CONDITION_ICONS[condition]} tone={hasConditionTemplates ? 'accent' : 'neutral'} />
-        <Text variant="subheading" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
+        <Text variant="subheading" role="heading" fullWidth style={styles.title}>
           {label}
         </Text>
         {isActive && <Badge label="Applied" icon={Check} />}
@@ -71,15 +69,18 @@ function TemplatesContent({ pet }: { pet: Pet }): ReactElement {
   return (
     <Screen
       title="Condition templates"
+      subtitle={pet.name}
       gap="md"
       footer={!hasConditionTemplates && <Button label="See plans" onPress={openPlans} />}
     >
-      {hasConditionTemplates ? (
-        <Text color="textSubtle">
-          Apply each condition that {pet.name} has, to track what vets often ask about. Removing one keeps its entries.
-        </Text>
-      ) : (
-        <Banner icon={Lock} {...RESTRICTION_TEXTS.conditionTemplates} />
+      {!hasConditionTemplates && <Banner icon={Lock} {...RESTRICTION_TEXTS.conditionTemplates} />}
+      {hasConditionTemplates && canEdit && (
+        <>
+          <Text color="textSubtle">
+            Apply a template to track what vets often ask about. Removing one keeps its entries.
+          </Text>
+          <OfflineEditBanner />
+        </>
       )}
       {hasConditionTemplates && !canEdit && (
         <Banner

@@ -12,7 +12,7 @@ import { listPets } from '../../../domain/householdData';
 import { getChangedFields } from '../../../domain/medications/medicationPatch';
 import type { Pet, PetFields } from '../../../domain/pet';
 import { SPECIES_LABELS } from '../../../domain/petText';
-import { DateField } from '../../components';
+import { DateField, OfflineEditBanner } from '../../components';
 import { useAction, useCanEdit, useClient, useFormatter, useHouseholdData, useToday } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import {
@@ -104,6 +104,7 @@ function PetEditor({ pet }: { pet: Pet | null }): ReactElement {
         </>
       }
     >
+      {canEdit && <OfflineEditBanner />}
       <PhotoField
         pet={{ species, photoUri, colorIndex }}
         onChange={(newPhotoUri) => setValue('photoUri', newPhotoUri, { shouldDirty: true })}

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 
 import type { FailureReason } from '../../../data/appClient';
-import { FirstSyncState } from '../../components';
+import { FirstSyncState, OfflineBanner } from '../../components';
 import { useAppState, useClient, useHouseholdData, useUser } from '../../hooks';
 import { Button, ErrorText, Screen, useConfirm, useToast } from '../../primitives';
 import { getFailureMessage } from '../../text';
@@ -53,6 +53,7 @@ export function DeleteAccountScreen(): ReactElement {
         </>
       }
     >
+      <OfflineBanner message="Deleting your account needs a connection." />
       <Statement
         icon={TriangleAlert}
         tone="danger"

@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 
-import { MemberAvatar } from '../../components';
+import { MemberAvatar, OfflineBanner } from '../../components';
 import { useUser } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -42,6 +42,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         </>
       }
     >
+      <OfflineBanner message="Changing your name needs a connection." />
       <Stack align="center">
         <MemberAvatar userId={user.id} size={AVATAR_SIZE} />
       </Stack>

@@ -52,7 +52,7 @@ const TodayContent = memo(function TodayContent(props: TodayContentProps): React
       title={ageDays > 1 ? `${ageDays} days ago` : describeDay(date, today, formatter)}
       subtitle={formatter.formatDate(date, 'long')}
       headerRight={<HeaderActions selectedDate={date} onSelectDate={hasSchedule ? selectDate : undefined} />}
-      footer={isSyncBannerVisible && <SyncBanner />}
+      footer={isFirstSyncComplete && isSyncBannerVisible && <SyncBanner />}
       gap="lg"
     >
       {hasSchedule && <WeekStrip data={data} nowMs={nowMs} selectedDate={date} onSelect={selectDate} />}

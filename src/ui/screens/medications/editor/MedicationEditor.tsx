@@ -12,7 +12,7 @@ import {
 } from '../../../../domain/forms/medicationValues';
 import type { Medication } from '../../../../domain/medications/medication';
 import type { Pet } from '../../../../domain/pet';
-import { PetAvatar } from '../../../components';
+import { OfflineBanner, PetAvatar } from '../../../components';
 import { useAction, useAppState, useCanEdit, useFormatter, useToday } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/routes';
 import { Button, Card, Screen, Section, useDiscardGuard, useToast } from '../../../primitives';
@@ -98,6 +98,9 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
         scrollRef={scrollRef}
       >
         <ErrorScrollArea scrollRef={scrollRef} fieldName={scrollFieldName} onScrolled={clearScrollFieldName}>
+          {canEdit && (
+            <OfflineBanner message="You can still save. Other phones keep their current doses and reminders until you're back online." />
+          )}
           <DoseSection pet={pet} initialValues={initialValues} medicationId={medication?.id} />
           <ScheduleSection initialValues={initialValues} />
           <Section title="Optional">
