@@ -6,6 +6,13 @@ it('ignores case and surrounding spaces in an e-mail address', () => {
   expect(emailSchema.parse('  Ana@Example.COM ')).toBe('ana@example.com');
 });
 
+it.each(['o’neil@example.com', 'o’neil＠example.com', "\u202Ao'neil@example.com\u202C"])(
+  'normalizes the e-mail address %j',
+  (text) => {
+    expect(emailSchema.parse(text)).toBe("o'neil@example.com");
+  },
+);
+
 it('rejects an e-mail address that contains a line break', () => {
   expect(emailSchema.safeParse('ana@example.com\nBcc: ben@example.com').success).toBe(false);
 });
@@ -14,9 +21,12 @@ it.each([' ab2c-d3ef ', 'AB2C D3EF', 'ab2c–d3ef'])('normalizes the invite code
   expect(inviteCodeSchema.parse(text)).toBe('AB2CD3EF');
 });
 
-it.each(['012 345', '012-345\n', '０１２３４５'])('normalizes the sign-in code %j', (text) => {
-  expect(signInCodeSchema.parse(text)).toBe('012345');
-});
+it.each(['012 345', '012-345\n', '０１２３４５', '٠١٢٣٤٥', '\u202A012345\u202C'])(
+  'normalizes the sign-in code %j',
+  (text) => {
+    expect(signInCodeSchema.parse(text)).toBe('012345');
+  },
+);
 
 describe("a home zone that the phone's time zone database lacks", () => {
   const household = buildHousehold({ timeZone: 'Mars/Olympus', isTimeZonePinned: true });

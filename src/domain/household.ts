@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS, syncedDocumentSchema } from './fields';
 import { HOUR_MS, isValidTimeZone } from './time';
+import { normalizeTypedText } from './typedText';
 
 export const tierSchema = z.enum(['free', 'pro', 'care']);
 export type Tier = z.infer<typeof tierSchema>;
@@ -67,16 +68,21 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 /** Removes spaces and hyphens and ignores case: ` ab2c-d3ef ` becomes `AB2CD3EF`. */
 export function normalizeCode(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\s\u200B-\u2015\u2212-]/g, '')
+  return normalizeTypedText(text)
+    .replace(/[\s\u2010-\u2015\u2212-]/g, '')
     .toUpperCase();
 }
 
 const typedCodeSchema = z.string().max(64).overwrite(normalizeCode);
 export const inviteCodeSchema = typedCodeSchema.regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`));
 export const signInCodeSchema = typedCodeSchema.regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
-export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).pipe(z.email());
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeTypedText)
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailLength)
+  .pipe(z.email());
 
 export function getMembershipId(householdId: string, userId: string): string {
   return `${householdId}_${userId}`;

@@ -1,3 +1,5 @@
+import { normalizeTypedText } from './typedText';
+
 export type DecimalSeparator = '.' | ',';
 export type DecimalError = 'empty' | 'invalid' | 'ambiguous';
 export type DecimalResult = { value: number } | { error: DecimalError };
@@ -5,15 +7,11 @@ export type DecimalResult = { value: number } | { error: DecimalError };
 const FRACTION = /^(?:(\d+)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/;
 const SINGLE_SEPARATOR = /^(\d*)([.,]?)(\d*)$/;
 const ONE_THOUSANDS_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const GROUPED_DIGITS = /^([1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const GROUPED_DIGITS = /^([1-9]\d{0,2}([ .,'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-/** Rewrites `1½` as `1 1/2`, and full-width and Arabic-Indic digits as ASCII. */
+/** Rewrites `1½` as `1 1/2`. A superscript becomes invalid, because `1²` would otherwise read as 12. */
 function normalizeNumberText(text: string): string {
-  return text
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .replace(/[²³¹⁰-₉]/g, '?')
-    .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+  return normalizeTypedText(text.replace(/[¼-¾⅐-⅞]/g, ' $&').replace(/[²³¹⁰-₉]/g, '?'))
     .replace('٫', '.')
     .replace('⁄', '/')
     .replace(/\s+/g, ' ')

@@ -34,7 +34,8 @@ it.each<[MetricType, Partial<MetricFormValues>, string]>([
   ['water_ml', { water_ml: '1,000' }, '“1,000” can be read in two ways. Write it like 1000 or 1.5.'],
   ['urine', {}, 'Choose one.'],
   ['seizure', { minutes: '60', seconds: '1', severity: 'mild' }, 'Enter a duration between 1 second and 60 minutes.'],
-  ['seizure', { minutes: 'two', seconds: '5', severity: 'mild' }, 'Enter a duration between 1 second and 60 minutes.'],
+  ['seizure', { minutes: 'two', seconds: '5', severity: 'mild' }, 'Enter just a number, like 2, 0.5 or 1/2.'],
+  ['seizure', { seconds: '1,000', severity: 'mild' }, '“1,000” can be read in two ways. Write it like 1000 or 1.5.'],
   ['vomiting', { recordedAt: NOW_MS + 1 }, "The time can't be in the future."],
   ['vomiting', { note: 'a'.repeat(501) }, 'Use at most 500 characters.'],
 ])('refuses %s with invalid values (case %#)', (type, values, expectedMessage) => {

@@ -9,7 +9,6 @@ import {
   type MetricUnit,
   SEIZURE_DURATION_SEC,
 } from '../metrics/metric';
-import { parseDecimal } from '../parseDecimal';
 import { formatEditableNumber, parseNumberText } from './numberText';
 
 export type MeasuredType = 'weight' | 'water_ml' | 'glucose';
@@ -98,15 +97,16 @@ function readMeasurement(
 }
 
 function readDurationSec(values: MetricFormValues, { locale }: Formatter, addError: AddError): number {
-  const readPart = (text: string): number => {
-    const result = parseDecimal(text, locale.decimalSeparator);
-    if ('value' in result) return result.value;
-    return result.error === 'empty' ? 0 : NaN;
-  };
-  const durationSec = Math.round(readPart(values.minutes) * 60 + readPart(values.seconds));
   const { min, max } = SEIZURE_DURATION_SEC;
-  if (durationSec >= min && durationSec <= max) return durationSec;
-  return addError('minutes', `Enter a duration between ${min} second and ${max / 60} minutes.`);
+  const rangeMessage = `Enter a duration between ${min} second and ${max / 60} minutes.`;
+  const rule = { min: 0, max, rangeMessage, emptyMessage: rangeMessage };
+  const minutes = parseNumberText(values.minutes.trim() || '0', rule, locale.decimalSeparator);
+  const seconds = parseNumberText(values.seconds.trim() || '0', rule, locale.decimalSeparator);
+  if ('message' in minutes) return addError('minutes', minutes.message);
+  if ('message' in seconds) return addError('minutes', seconds.message);
+
+  const durationSec = Math.round(minutes.value * 60 + seconds.value);
+  return durationSec >= min && durationSec <= max ? durationSec : addError('minutes', rangeMessage);
 }
 
 function readTypeFields(
