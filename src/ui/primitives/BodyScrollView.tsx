@@ -1,8 +1,9 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '../theme';
+import { BodyScrollContext } from './bodyScroll';
 
 /** Leaves room for the hint or error under the focused field. */
 const FIELD_MARGIN = spacing.xxxl;
@@ -10,6 +11,7 @@ const FIELD_MARGIN = spacing.xxxl;
 /** The scrolling body of a layout. When the keyboard has shrunk it, it scrolls the focused field back into view. */
 export function BodyScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView | null> }): ReactElement {
   const navigation = useNavigation();
+  const setIsScrolled = useContext(BodyScrollContext);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
@@ -40,6 +42,7 @@ export function BodyScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
+        setIsScrolled?.(nativeEvent.contentOffset.y > 0);
       }}
     />
   );

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, sizes, spacing, type Spacing } from '../theme';
+import { BodyScrollContext } from './bodyScroll';
 import { BodyScrollView } from './BodyScrollView';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
@@ -75,23 +76,31 @@ export function Screen({ title, subtitle, headerRight, onBack, ...props }: Scree
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const header = title !== undefined && (
-    <Row gap="xs" style={styles.header}>
-      <IconButton icon={ChevronLeft} aria-label="Back" onPress={onBack ?? navigation.goBack} />
-      <Stack flex gap="none">
-        <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="secondary" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {subtitle}
+    <View style={[styles.headerFrame, isScrolled && styles.scrolledHeaderFrame]}>
+      {' '}
+      <Row gap="xs" style={styles.header}>
+        <IconButton icon={ChevronLeft} aria-label="Back" onPress={onBack ?? navigation.goBack} />
+        <Stack flex gap="none">
+          <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {title}
           </Text>
-        )}
-      </Stack>
-      <View style={styles.headerSide}>{headerRight}</View>
-    </Row>
+          {!!subtitle && (
+            <Text variant="secondary" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        <View style={styles.headerSide}>{headerRight}</View>
+      </Row>
+    </View>
   );
-  return <Layout {...props} header={header} bottomInset={insets.bottom} />;
+  return (
+    <BodyScrollContext value={setIsScrolled}>
+      <Layout {...props} header={header} bottomInset={insets.bottom} />
+    </BodyScrollContext>
+  );
 }
 
 interface TabScreenProps extends Omit<LayoutProps, 'scroll'> {
@@ -125,6 +134,8 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { ...column, flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  headerFrame: { borderBottomWidth: sizes.outline, borderBottomColor: colors.background },
+  scrolledHeaderFrame: { borderBottomColor: colors.outline },
   header: { ...column, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   headerSide: { minWidth: sizes.touchTarget },
   tabHeader: { paddingTop: spacing.sm },

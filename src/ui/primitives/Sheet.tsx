@@ -139,5 +139,11 @@ const useStyles = createStyles(({ colors, tones }) => ({
   closeButton: { position: 'absolute', top: spacing.gutter, right: spacing.sm },
   body: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    borderTopWidth: sizes.outline,
+    borderTopColor: colors.outline,
+  },
 }));

@@ -2,6 +2,7 @@ export { useAnnouncement } from './announcements';
 export { Badge } from './Badge';
 export { Banner, type BannerProps } from './Banner';
 export { BottomPanel, type BottomPanelProps } from './BottomPanel';
+export { BodyScrollContext } from './bodyScroll';
 export { Button, IconButton, type ButtonAction } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup, MultiChipGroup, SegmentedControl } from './Chip';
