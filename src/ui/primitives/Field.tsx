@@ -56,32 +56,42 @@ export function Field({
   );
 }
 
-interface PickerButtonProps {
-  label: string;
+interface PickerValueProps {
   valueText: string;
   isPlaceholder?: boolean;
-  hasError?: boolean;
   icon?: IconComponent;
-  onPress: () => void;
 }
 
-/** Looks like an input, and opens a picker. */
-export function PickerButton({
-  label,
-  valueText,
-  isPlaceholder,
-  hasError,
-  icon,
-  ...props
-}: PickerButtonProps): ReactElement {
+/** The content of a picker's frame. */
+export function PickerValue({ valueText, isPlaceholder, icon }: PickerValueProps): ReactElement {
   const styles = useInputStyles();
   return (
-    <Pressable {...props} aria-label={`${label}, ${valueText}`} style={[styles.frame, hasError && styles.invalid]}>
+    <>
       {icon && <Icon icon={icon} color="accent" />}
       <Text tabular color={isPlaceholder ? 'textSubtle' : 'text'} style={styles.value}>
         {valueText}
       </Text>
       <Icon icon={ChevronDown} size="sm" />
+    </>
+  );
+}
+
+interface PickerButtonProps extends PickerValueProps {
+  label: string;
+  hasError?: boolean;
+  onPress: () => void;
+}
+
+/** Looks like an input, and opens a picker. */
+export function PickerButton({ label, hasError, onPress, ...props }: PickerButtonProps): ReactElement {
+  const styles = useInputStyles();
+  return (
+    <Pressable
+      aria-label={`${label}, ${props.valueText}`}
+      onPress={onPress}
+      style={[styles.frame, hasError && styles.invalid]}
+    >
+      <PickerValue {...props} />
     </Pressable>
   );
 }

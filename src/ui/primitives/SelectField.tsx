@@ -2,10 +2,10 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 
-import { createStyles, sizes, typography, useTheme } from '../theme';
+import { createStyles, radii } from '../theme';
 import { BottomPanel } from './BottomPanel';
 import type { ChoiceOption } from './choice';
-import { Field, PickerButton, useInputStyles, type FieldProps } from './Field';
+import { Field, PickerButton, PickerValue, useInputStyles, type FieldProps } from './Field';
 
 interface SelectFieldProps<Value extends string | number> extends FieldProps {
   options: readonly ChoiceOption<Value>[];
@@ -18,8 +18,8 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   const { options, value, onChange, ...fieldProps } = props;
   const styles = useStyles();
   const inputStyles = useInputStyles();
-  const { colors } = useTheme();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const valueText = options.find((option) => option.value === value)?.label ?? String(value);
 
   const picker = (
     <Picker
@@ -27,7 +27,6 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
       prompt={props.label}
       selectedValue={value}
       onValueChange={(_, index) => onChange(options[index]?.value ?? value)}
-      dropdownIconColor={colors.textSubtle}
       itemStyle={styles.wheelItem}
       style={Platform.OS !== 'ios' && styles.inlinePicker}
     >
@@ -40,7 +39,13 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   if (Platform.OS !== 'ios') {
     return (
       <Field {...fieldProps}>
-        <View style={[inputStyles.frame, !!props.error && inputStyles.invalid]}>{picker}</View>
+        <View>
+          {picker}
+          {/* The picker takes the touches under an opaque cover. TalkBack would skip a picker with opacity 0. */}
+          <View aria-hidden style={[inputStyles.frame, styles.cover, !!props.error && inputStyles.invalid]}>
+            <PickerValue valueText={valueText} />
+          </View>
+        </View>
       </Field>
     );
   }
@@ -48,7 +53,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
     <Field {...fieldProps}>
       <PickerButton
         label={props.label}
-        valueText={options.find((option) => option.value === value)?.label ?? String(value)}
+        valueText={valueText}
         hasError={!!props.error}
         onPress={() => {
           Keyboard.dismiss();
@@ -67,14 +72,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  inlinePicker: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    borderWidth: 0,
-    backgroundColor: colors.surfaceRaised,
-    color: colors.text,
-    fontSize: typography.body.fontSize,
-  },
+  inlinePicker: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.card },
+  cover: { pointerEvents: 'none' },
   wheelItem: { color: colors.text },
 }));
