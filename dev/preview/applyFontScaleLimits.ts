@@ -21,7 +21,7 @@ function findMaxFontScale(fiber: Fiber | null | undefined, remainingDepth: numbe
  */
 export function applyFontScaleLimits(fontScale: number): void {
   new MutationObserver(() => {
-    document.querySelectorAll<HTMLElement>('[dir="auto"]').forEach((element) => {
+    document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span').forEach((element) => {
       const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       const maxFontScale = findMaxFontScale(fiber, MAX_OWNER_DEPTH);
       if (maxFontScale) element.style.setProperty('text-size-adjust', `${Math.min(fontScale, maxFontScale) * 100}%`);

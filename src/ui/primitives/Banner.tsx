@@ -13,6 +13,8 @@ import { TouchBlocker } from './TouchBlocker';
 
 /** A single short action sits beside the text, if that leaves the text this much width. */
 const CONTENT_MIN_WIDTH = 208;
+/** A longer title and message would form a tall, narrow column beside the action. */
+const MAX_INLINE_TEXT_LENGTH = 96;
 
 export interface BannerProps {
   title: string;
@@ -27,7 +29,8 @@ export interface BannerProps {
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, tone = 'accent', icon = Info, actions = [], onDismiss, children } = props;
   const { fontScale } = useWindowDimensions();
-  const flexBasis = actions.length === 1 && !onDismiss ? CONTENT_MIN_WIDTH * fontScale : '100%';
+  const isTextShort = title.length + (message?.length ?? 0) <= MAX_INLINE_TEXT_LENGTH;
+  const flexBasis = actions.length === 1 && !onDismiss && isTextShort ? CONTENT_MIN_WIDTH * fontScale : '100%';
   return (
     <Card tone={tone} padding="md" gap="sm" style={styles.card}>
       <Row align="flex-start" style={[styles.content, { flexBasis }]}>

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useIsTextLarge } from '../theme';
 import { useChoiceStyles, type SingleChoiceProps } from './choice';
 import { Icon, type IconComponent } from './Icon';
 import { Pressable } from './Pressable';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+/** More segments than this fit on one line of a narrow phone only with less spacing. */
+const MAX_REGULAR_SEGMENT_COUNT = 4;
 
 interface ChipProps {
   label: string;
@@ -20,6 +23,7 @@ interface ChipProps {
 
 export function Chip({ label, selected = false, icon, role = 'button', style, ...props }: ChipProps): ReactElement {
   const choiceStyles = useChoiceStyles();
+  const isTextLarge = useIsTextLarge();
   const color = selected ? 'accent' : 'textSubtle';
   return (
     <Pressable
@@ -29,7 +33,7 @@ export function Chip({ label, selected = false, icon, role = 'button', style, ..
       onPress={props.onPress}
       style={[choiceStyles.option, styles.chip, selected && choiceStyles.selected, style]}
     >
-      {icon && <Icon icon={icon} size="sm" color={color} />}
+      {icon && !isTextLarge && <Icon icon={icon} size="sm" color={color} />}
       <Text variant="bodyStrong" color={color} align="center">
         {label}
       </Text>
@@ -71,11 +75,12 @@ export function ChipGroup<Value>(props: SingleChoiceProps<Value> & { scroll?: bo
   );
 }
 
-/** One choice among two to four options that share the full width. They wrap when large text needs it. */
+/** One choice among two to five options that share the full width. They wrap when large text needs it. */
 export function SegmentedControl<Value>(props: SingleChoiceProps<Value>): ReactElement {
+  const isCompact = props.options.length > MAX_REGULAR_SEGMENT_COUNT;
   return (
-    <Row role="radiogroup" aria-label={props['aria-label']} gap="sm" align="stretch" wrap>
-      {renderRadioChips(props, styles.segment)}
+    <Row role="radiogroup" aria-label={props['aria-label']} gap={isCompact ? 'xs' : 'sm'} align="stretch" wrap>
+      {renderRadioChips(props, isCompact ? styles.compactSegment : styles.segment)}
     </Row>
   );
 }
@@ -112,8 +117,9 @@ export function MultiChipGroup<Value>({
 
 const styles = StyleSheet.create({
   chip: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  toggle: { minWidth: '22%', paddingHorizontal: spacing.sm },
+  toggle: { flexGrow: 1, minWidth: '22%', paddingHorizontal: spacing.sm },
   segment: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  compactSegment: { flexGrow: 1, paddingHorizontal: spacing.xs },
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   scrollContent: { paddingHorizontal: spacing.gutter },
 });

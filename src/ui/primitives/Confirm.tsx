@@ -73,18 +73,16 @@ function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean)
         onAccessibilityEscape={cancel}
         style={styles.dialog}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Stack gap="sm">
-            <Text variant="subheading" role="heading">
-              {title}
-            </Text>
-            <Text color="textSubtle">{message}</Text>
-          </Stack>
-          <Stack gap="sm">
-            <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onClose(true)} />
-            <Button label={cancelLabel} variant="secondary" onPress={cancel} />
-          </Stack>
+        <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.content}>
+          <Text variant="subheading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSubtle">{message}</Text>
         </ScrollView>
+        <Stack gap="sm" style={styles.actions}>
+          <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onClose(true)} />
+          <Button label={cancelLabel} variant="secondary" onPress={cancel} />
+        </Stack>
         <TouchBlocker />
       </MountAnimation>
     </View>
@@ -110,5 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  // Outside the scroll view, so that a long message in large text cannot hide the answers.
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing, type Spacing } from '../theme';
+import { sizes, spacing, useIsTextLarge, type Spacing } from '../theme';
 import type { ButtonAction } from './Button';
 import { Card } from './Card';
 import { Icon, IconBadge, type IconComponent } from './Icon';
@@ -60,6 +60,7 @@ interface CollapsibleProps {
 export function Collapsible(props: CollapsibleProps): ReactElement {
   const { title, summary, icon, defaultExpanded = false, forceExpanded, children } = props;
   const [isExpanded, setIsExpanded] = useState(defaultExpanded);
+  const isTextLarge = useIsTextLarge();
   if (forceExpanded && !isExpanded) setIsExpanded(true);
 
   return (
@@ -71,7 +72,7 @@ export function Collapsible(props: CollapsibleProps): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        {icon && <IconBadge icon={icon} size="sm" />}
+        {icon && !isTextLarge && <IconBadge icon={icon} size="sm" />}
         <Stack flex gap="none">
           <Text variant="bodyStrong">{title}</Text>
           {!isExpanded && !!summary && <Text variant="secondary">{summary}</Text>}
