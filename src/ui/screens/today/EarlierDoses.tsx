@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { listDosesOnDate, type Dose } from '../../../domain/doses/dose';
 import { getDoseAddress, type DoseAction } from '../../../domain/doses/doseEntry';
@@ -35,16 +36,25 @@ export function EarlierDoses({ date, onBackToToday }: EarlierDosesProps): ReactE
     [navigation, logDose],
   );
 
-  if (history.status === 'loading') return <LoadingState message="Loading this day" />;
-  if (history.status === 'error') {
-    return <ErrorState title="Can't show this day" message={history.errorMessage} onRetry={history.retry} />;
+  const backAction = { label: 'Back to today', onPress: onBackToToday };
+  if (history.status !== 'ready') {
+    return (
+      <>
+        {history.status === 'loading' ? (
+          <LoadingState message="Loading this day" />
+        ) : (
+          <ErrorState title="Can't show this day" message={history.errorMessage} onRetry={history.retry} />
+        )}
+        <Button {...backAction} variant="secondary" />
+      </>
+    );
   }
   if (doses.length === 0) {
     return (
       <EmptyState
         illustration={<Illustration scene="asleep" width={200} />}
         title="No doses on this day"
-        action={{ label: 'Back to today', onPress: onBackToToday }}
+        action={backAction}
       />
     );
   }
@@ -52,15 +62,21 @@ export function EarlierDoses({ date, onBackToToday }: EarlierDosesProps): ReactE
   const counts = countDoses(doses, nowMs);
   return (
     <>
-      <Card>
-        <Row gap="lg">
+      <Card style={styles.card}>
+        <Row style={styles.summary}>
           {counts.total > 0 && <DayProgress counts={counts} />}
           <Text variant="subheading">{describeCounts(counts)}</Text>
         </Row>
-        <Button label="Back to today" variant="secondary" onPress={onBackToToday} />
+        <Button {...backAction} variant="secondary" style={styles.action} />
       </Card>
       <DoseList title="Schedule" doses={doses.filter(({ isAsNeeded }) => !isAsNeeded)} onLog={logEarlierDose} />
       <DoseList title="As needed" doses={doses.filter(({ isAsNeeded }) => isAsNeeded)} onLog={logEarlierDose} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summary: { flexGrow: 1000, maxWidth: '100%' },
+  action: { flexGrow: 1 },
+});
