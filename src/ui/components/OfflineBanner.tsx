@@ -12,5 +12,5 @@ export function OfflineBanner({ message }: { message: string }): ReactElement | 
 
 /** For a screen whose edits wait in the queue. */
 export function OfflineEditBanner(): ReactElement {
-  return <OfflineBanner message="Changes are saved on this phone, and reach the others when you're back online." />;
+  return <OfflineBanner message="You can still make changes. They reach other phones when you're back online." />;
 }

@@ -35,7 +35,7 @@ export function MedicationHeader({ medication, pet }: { medication: Medication; 
       <UnsyncedBadge documentId={medication.id} />
       <Divider />
       <FactRow icon={Clock} text={summarizeSchedule(schedule, today, formatter)} />
-      <FactRow icon={CalendarRange} text={describeScheduleDates(schedule, formatter)} />
+      {schedule.active && <FactRow icon={CalendarRange} text={describeScheduleDates(schedule, formatter)} />}
       {!!medication.instructions && <FactRow icon={NotebookPen} text={medication.instructions} />}
     </Card>
   );

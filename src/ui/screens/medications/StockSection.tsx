@@ -3,10 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type { ReactElement } from 'react';
 
-import { getCurrentSchedule, type Medication } from '../../../domain/medications/medication';
+import { getCurrentSchedule, getMedicationStatus, type Medication } from '../../../domain/medications/medication';
 import { isLowStock } from '../../../domain/medications/stock';
 import { formatStock } from '../../../domain/medications/supplyText';
-import { useCanEdit, useFormatter, usePlan } from '../../hooks';
+import { useCanEdit, useFormatter, usePlan, useToday } from '../../hooks';
 import type { RootNavigation } from '../../navigation/routes';
 import { Button, Card, Section, Text } from '../../primitives';
 import { StockLevel, useSupplyText } from './StockLevel';
@@ -19,7 +19,8 @@ export function StockSection({ medication }: { medication: Medication }): ReactE
   const supplyText = useSupplyText(medication);
   const { stockCount, refillThreshold } = medication;
   const isTracked = stockCount !== null;
-  if (!isTracked && !canEdit) return null;
+  const isActive = getMedicationStatus(medication, useToday()) === 'active';
+  if (!isTracked && !(canEdit && isActive)) return null;
 
   return (
     <Section title="Stock">

@@ -110,7 +110,14 @@ function PetEditor({ pet }: { pet: Pet | null }): ReactElement {
         onChange={(newPhotoUri) => setValue('photoUri', newPhotoUri, { shouldDirty: true })}
       />
       <Section title="About" gap="lg">
-        <FormTextField control={control} name="name" label="Name" keypad="name" returnKeyType="done" />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Your pet's name"
+          keypad="name"
+          returnKeyType="done"
+        />
         <Field label="Species">
           <SegmentedControl
             aria-label="Species"

@@ -29,7 +29,7 @@ const POINTS: StatementPoint[] = [
   {
     icon: KeyRound,
     title: 'Signing in',
-    text: 'We email you only sign-in codes, through our mail provider. To stop guessing, we count recent attempts by email and network address, in scrambled form.',
+    text: 'We email you only sign-in codes, through our mail provider. So that nobody can guess a code, we count recent attempts by email and network address, in scrambled form.',
   },
   {
     icon: Camera,
