@@ -112,6 +112,21 @@ test('health records on Free', async ({ openPhone }) => {
   await saveScreenshots(phone, 'health-free-history', { isFullLength: true });
 });
 
+test('the entry forms of the other metrics', async ({ openPhone }) => {
+  const { owner } = await createHousehold({
+    pets: [{ conditions: ['hyperthyroidism'], metrics: [{ type: 'weight', value: 4.2, unit: 'kg' }] }],
+  });
+  const phone = await openPhone({ user: owner });
+  await openPet(phone, 'Miso');
+  await pressButtons(phone, 'Weight', 'Edit: .*');
+  await saveScreenshots(phone, 'health-log-edit');
+  await pressButtons(phone, 'Close', 'Log weight');
+  for (const label of ['Appetite', 'Vomiting']) {
+    await selectRadio(phone, label);
+    await saveScreenshots(phone, `health-log-${label.toLowerCase()}`);
+  }
+});
+
 test('health records without data, rights or a pet', async ({ openPhone }) => {
   const { owner, member, data } = await createHousehold({ members: [{}, {}], pets: [{ conditions: ['epilepsy'] }] });
   const phone = await openPhone({ user: member });

@@ -1,4 +1,5 @@
-import { createHousehold, createTypicalHousehold, saveScreenshots, test } from '../support';
+import { addDays } from '../../src/domain/time';
+import { createHousehold, createTypicalHousehold, saveScreenshots, test, TEST_DATE } from '../support';
 import {
   confirmDialog,
   fillPhase,
@@ -65,10 +66,24 @@ test('the first pet and medication', async ({ openPhone }) => {
   await getTextbox(phone, 'In stock now').fill('1,000');
   await pressButtons(phone, 'Save');
   await saveScreenshots(phone, 'medication-editor-errors', FULL_LENGTH);
+  await selectRadio(phone, 'Monthly');
+  await getTextbox(phone, 'Every').scrollIntoViewIfNeeded();
+  await saveScreenshots(phone, 'medication-editor-monthly');
+  await selectRadio(phone, 'As needed');
+  await saveScreenshots(phone, 'medication-editor-as-needed');
   await pressButtons(phone, 'Back');
+  await saveScreenshots(phone, 'medication-editor-discard');
   await confirmDialog(phone, 'Discard');
   await pressButtons(phone, 'Bruno');
   await saveScreenshots(phone, 'pet-detail-empty', FULL_LENGTH);
+});
+
+test('an ended medication without stock', async ({ openPhone }) => {
+  const medications = [{ stockCount: null, schedule: { endDate: addDays(TEST_DATE, -2) } }];
+  const phone = await openPhone({ user: (await createHousehold({ historyDays: 9, pets: [{ medications }] })).owner });
+  await openPet(phone, 'Miso');
+  await pressButtons(phone, 'Insulin');
+  await saveScreenshots(phone, 'medication-ended');
 });
 
 test('a read-only member of a household over its limit', async ({ openPhone }) => {

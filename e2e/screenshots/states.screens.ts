@@ -1,5 +1,7 @@
 import type { AppState } from '../../src/data/appState';
-import { createHousehold, type Phone, saveScreenshots, test } from '../support';
+import { addDays } from '../../src/domain/time';
+import { createHousehold, type Phone, saveScreenshots, test, TEST_DATE } from '../support';
+import { getDoseButton } from '../support/doses';
 import { getButton, getTextbox, openPet, pressButtons, waitForHistory } from '../support/pets';
 
 /** Sets a state that the app passes through too quickly to capture. */
@@ -68,6 +70,43 @@ test('a report that loads, fails and exports', async ({ openPhone }) => {
   await pressButtons(phone, 'Export PDF');
   await getButton(phone, 'Preparing PDF…').waitFor();
   await saveScreenshots(phone, 'health-state-report-exporting');
+});
+
+test('records that are loading or unavailable', async ({ openPhone }) => {
+  const { owner } = await createHousehold({ historyDays: 20, pets: [{ medications: [{}] }] });
+  const phone = await openPhone({ user: owner });
+  const saveHistoryStates = async (name: string): Promise<void> => {
+    await setAppState(phone, { isHistoryComplete: false, isOffline: false });
+    await saveScreenshots(phone, `${name}-loading`);
+    await setAppState(phone, { isOffline: true });
+    await saveScreenshots(phone, `${name}-error`);
+    await setAppState(phone, { isHistoryComplete: true });
+  };
+  await waitForHistory(phone);
+  await phone.setOffline(true);
+  await pressButtons(phone, 'Go to an earlier day');
+  await phone.pickValue(addDays(TEST_DATE, -10));
+  await saveScreenshots(phone, 'today-earlier-day-missed');
+  await saveHistoryStates('today-earlier-day');
+  await getDoseButton(phone, 'Details', 'Insulin for Miso at 7:00 AM').click();
+  await saveHistoryStates('dose');
+  await pressButtons(phone, 'Close');
+  await openPet(phone, 'Miso');
+  await pressButtons(phone, 'Weight');
+  await saveHistoryStates('health-metric');
+});
+
+test('a dose whose medication is deleted', async ({ openPhone }) => {
+  const { owner, data } = await createHousehold({ pets: [{ medications: [{}] }] });
+  const phone = await openPhone({ user: owner });
+  await getDoseButton(phone, 'Details', 'Insulin for Miso at 7:00 AM').click();
+  const [medicationId = ''] = Object.keys(data.medications);
+  await phone.evaluate(
+    ({ client }, id) => client.submitChange({ type: 'deleteMedication', medicationId: id }),
+    medicationId,
+  );
+  await phone.page.getByText('No longer scheduled').waitFor();
+  await saveScreenshots(phone, 'dose-removed');
 });
 
 test('the error boundary', async ({ openPhone }) => {

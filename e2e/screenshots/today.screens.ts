@@ -60,6 +60,17 @@ test('a new household', async ({ openPhone }) => {
 
   const { owner } = await createHousehold({ pets: [{}] });
   await saveScreenshots(await openPhone({ user: owner }), 'today-no-medications');
+
+  const { member } = await createHousehold({ members: [{}, {}], pets: [{}] });
+  await saveScreenshots(await openPhone({ user: member }), 'today-read-only-empty');
+});
+
+test('days without a dose', async ({ openPhone }) => {
+  const medications = [{ schedule: { startDate: addDays(TEST_DATE, 2) } }];
+  const phone = await openPhone({ user: (await createHousehold({ pets: [{ medications }] })).owner });
+  await saveScreenshots(phone, 'today-nothing-scheduled');
+  await phone.page.getByRole('radio').first().click();
+  await saveScreenshots(phone, 'today-earlier-day-empty');
 });
 
 test('a dose logged twice, and the end of the day', async ({ openPhone }) => {

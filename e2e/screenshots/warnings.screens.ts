@@ -1,26 +1,6 @@
 import { buildDoseTimes } from '../../dev/testing/fixtures';
-import { createHousehold, createTypicalHousehold, saveScreenshots, test } from '../support';
-import { openPet, pressButtons, waitForHistory } from '../support/pets';
-
-test('dose details and history while offline', async ({ openPhone }) => {
-  const phone = await openPhone({ user: (await createTypicalHousehold()).owner });
-  await waitForHistory(phone);
-  await phone.setOffline(true);
-  await phone.page
-    .getByRole('button', { name: /^Details: Phenobarbital.*Due$/ })
-    .first()
-    .click();
-  await saveScreenshots(phone, 'dose-offline');
-  await pressButtons(phone, 'Close');
-  await openPet(phone, 'Miso');
-  await phone.page
-    .getByRole('button', { name: /^Glucose/ })
-    .first()
-    .click();
-  await saveScreenshots(phone, 'health-metric-offline');
-  await pressButtons(phone, 'Back', 'Full history');
-  await saveScreenshots(phone, 'health-history-offline');
-});
+import { createHousehold, saveScreenshots, test } from '../support';
+import { openPet, pressButtons } from '../support/pets';
 
 test('an edit that brings two doses close together', async ({ openPhone }) => {
   const { owner } = await createHousehold({
