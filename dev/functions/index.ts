@@ -35,4 +35,5 @@ export const {
   setMemberCanEdit,
   redeemPurchase,
   deleteAccount,
+  getAccountStatus,
 } = createFunctions({ mailer: smtpMailer, pushSender, purchaseVerifier });

@@ -82,6 +82,9 @@ export class MemoryServer {
     return {
       ...createUnreachableBackend(userId),
       call: async (name, request) => {
+        if (name === 'getAccountStatus' && 'userId' in request) {
+          return { isAccountDeleted: !this.collections.users?.[request.userId] };
+        }
         if (!('householdId' in request)) throw new Error(`callable ${name} is not implemented`);
         const changes = changeSchema.array().parse('changes' in request ? request.changes : [request]);
         return this.commitChanges(request.householdId, userId, changes);

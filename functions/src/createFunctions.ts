@@ -5,6 +5,7 @@ import type { CallableName, CallableResponses } from '../../src/domain/api';
 import { applyChanges } from './callables/applyChanges';
 import { createInvite } from './callables/createInvite';
 import { deleteAccount } from './callables/deleteAccount';
+import { getAccountStatus } from './callables/getAccountStatus';
 import { joinHousehold } from './callables/joinHousehold';
 import { leaveHousehold } from './callables/leaveHousehold';
 import { logDose } from './callables/logDose';
@@ -42,5 +43,6 @@ export function createFunctions({ mailer, pushSender, purchaseVerifier }: Server
     setMemberCanEdit: onCall(setMemberCanEdit),
     redeemPurchase: onCall((request) => redeemPurchase(request, purchaseVerifier)),
     deleteAccount: onCall(CASCADE_OPTIONS, deleteAccount),
+    getAccountStatus: onCall(getAccountStatus),
   };
 }

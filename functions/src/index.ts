@@ -22,4 +22,5 @@ export const {
   setMemberCanEdit,
   redeemPurchase,
   deleteAccount,
+  getAccountStatus,
 } = createFunctions({ mailer: smtpMailer, pushSender, purchaseVerifier });

@@ -121,3 +121,13 @@ it('finishes an interrupted deletion when it is run again', async () => {
   expect(await findOccurrences(householdId)).toEqual([]);
   expect(await owner.call('deleteAccount', {})).toEqual({});
 });
+
+it('tells a caller without a token whether an account is deleted', async () => {
+  const { owner } = await createTestHousehold({ members: [{}] });
+  const getStatus = () => createCaller().call('getAccountStatus', { userId: owner.userId });
+  expect(await getStatus()).toEqual({ isAccountDeleted: false });
+
+  await owner.call('deleteAccount', {});
+
+  expect(await getStatus()).toEqual({ isAccountDeleted: true });
+});

@@ -1,7 +1,7 @@
 import { buildSeedHousehold } from '../../dev/seed/buildSeedHousehold';
 import { writeHousehold } from '../../dev/seed/writeHousehold';
 import { createEmulatorClient, type EmulatorClient, setClientOnline } from '../../dev/testing/createEmulatorClient';
-import { stopTestClients } from '../../dev/testing/createTestClient';
+import { restartTestClient, stopTestClients } from '../../dev/testing/createTestClient';
 import { TIME_ZONE } from '../../dev/testing/fixtures';
 import { getView } from '../../dev/testing/syncFixtures';
 import { waitUntil } from '../../dev/testing/waitUntil';
@@ -205,4 +205,16 @@ it("signs the user's other phone out when the account is deleted", async () => {
   expect(await ben.deleteAccount()).toEqual({ isSuccess: true });
 
   await waitUntil(() => expect(secondPhone.store.getState()).toMatchObject({ status: 'signedOut', data: null }));
+});
+
+it('erases a phone that was closed during the deletion and has lost its sign-in', async () => {
+  const { ben, benUser } = await createPhones();
+  const closedPhone = await createEmulatorClient(benUser);
+  await closedPhone.stop();
+  await ben.deleteAccount();
+  await closedPhone.dependencies.backend.signOut();
+
+  const reopenedPhone = await restartTestClient(closedPhone);
+
+  await waitUntil(() => expect(reopenedPhone.store.getState()).toMatchObject({ status: 'signedOut', data: null }));
 });

@@ -36,6 +36,7 @@ export const REQUEST_SCHEMAS = {
   setMemberCanEdit: householdRequestSchema.extend({ userId: userIdSchema, canEdit: z.boolean() }),
   redeemPurchase: householdRequestSchema.extend({ receipt: z.string().min(1).max(20_000) }),
   deleteAccount: z.object({}),
+  getAccountStatus: z.object({ userId: userIdSchema }),
 };
 
 export type CallableName = keyof typeof REQUEST_SCHEMAS;
@@ -74,6 +75,7 @@ export interface CallableResponses {
   setMemberCanEdit: DocumentsResponse;
   redeemPurchase: DocumentsResponse;
   deleteAccount: Record<string, never>;
+  getAccountStatus: { isAccountDeleted: boolean };
 }
 
 /** The `details` of an `HttpsError` that refuses a whole request. */

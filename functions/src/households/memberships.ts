@@ -30,7 +30,7 @@ export function createMembership(householdId: string, user: Profile, role: Membe
 }
 
 /** Writes an empty household on the Free tier. */
-export function createHousehold(transaction: Transaction, owner: Profile, timeZone: string): LockedHousehold {
+function createHousehold(transaction: Transaction, owner: Profile, timeZone: string): LockedHousehold {
   const id = randomUUID();
   const nowMs = Date.now();
   const document: Household = {

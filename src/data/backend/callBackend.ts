@@ -24,6 +24,7 @@ const responseSchema = z.object({
   results: z.array(changeResultSchema).default([]),
   user: userSchema.optional(),
   customToken: z.string().optional(),
+  isAccountDeleted: z.boolean().optional(),
 });
 export type CallResponse = z.infer<typeof responseSchema>;
 

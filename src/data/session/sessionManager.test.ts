@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 import {
   buildUser,
   createTestClient,
@@ -22,6 +24,10 @@ const REMOVAL = { version: 2, householdId: 'household-2', ownedHouseholdId: 'hou
 
 function listHouseholdKeys(client: TestClient) {
   return [...client.dependencies.storage.values.keys()].filter((key) => key.includes(HOUSEHOLD_ID));
+}
+
+function listCallNames(call: jest.SpyInstance) {
+  return uniq(call.mock.calls.map(([name]) => name));
 }
 
 async function countReminders(client: TestClient) {
@@ -58,7 +64,7 @@ describe('sign-in', () => {
     const { client, call } = await restartWithAuthUser(authUserId);
 
     expect(client.store.getState()).toMatchObject({ isSessionExpired: true, pendingChanges: [{}] });
-    expect(call).not.toHaveBeenCalled();
+    expect(listCallNames(call)).toEqual(['getAccountStatus']);
   });
 
   it('sends the queue when the same user signs in again', async () => {
@@ -79,7 +85,7 @@ describe('sign-in', () => {
     await client.startSession({ customToken: 'token', user, documents: {} });
     await advanceTime();
 
-    expect(call).not.toHaveBeenCalled();
+    expect(listCallNames(call)).toEqual(['getAccountStatus']);
     expect(listHouseholdKeys(client).filter((key) => key.includes(OWNER_ID))).toEqual([]);
   });
 
@@ -133,6 +139,43 @@ describe('leaving the phone', () => {
 
     expect(client.store.getState()).toMatchObject({ status: 'signedOut', data: null });
     expect(listHouseholdKeys(client)).toEqual([]);
+  });
+
+  it('erases the data and reminders at launch when the account was deleted while the app was closed', async () => {
+    const { client, server } = await restartWithAuthUser(null);
+    expect(await countReminders(client)).toBeGreaterThan(0);
+    await client.stop();
+    server.deleteDocument('users', OWNER_ID);
+
+    const restartedClient = await restartTestClient(client);
+
+    expect(await countReminders(restartedClient)).toBe(0);
+    expect(restartedClient.store.getState()).toMatchObject({ status: 'signedOut', data: null });
+    expect(listHouseholdKeys(client)).toEqual([]);
+  });
+
+  it('keeps the queue of an expired sign-in while the account status is unreachable', async () => {
+    const { client, call } = await restartWithAuthUser(null);
+    call.mockRejectedValue(OFFLINE_ERROR);
+
+    const restartedClient = await restartTestClient(client);
+    await advanceTime();
+
+    expect(restartedClient.store.getState()).toMatchObject({ isSessionExpired: true, pendingChanges: [{}] });
+  });
+
+  it.each<[string, (client: TestClient) => unknown]>([
+    ['foreground', ({ dependencies }) => dependencies.lifecycle.enterForeground()],
+    ['network return', ({ dependencies }) => dependencies.network.setConnected(true)],
+    ['a background refresh', ({ reminders }) => reminders.refresh()],
+  ])('checks the account of an expired sign-in again on %s', async (_, sendEvent) => {
+    const { client, server } = await restartWithAuthUser(null);
+    server.deleteDocument('users', OWNER_ID);
+
+    await sendEvent(client);
+    await advanceTime();
+
+    expect(client.store.getState().status).toBe('signedOut');
   });
 
   it("erases a removed member's household and reminders, and stores a notice with the unsent count", async () => {

@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { type User, userSchema } from '../../domain/household';
 import type { DocumentSet } from '../../domain/householdData';
 import type { AppState } from '../appState';
+import { callBackend } from '../backend/callBackend';
 import type { AppDependencies } from '../dependencies';
 import { isFulfilled } from '../promises';
 import { eraseHouseholds, HouseholdStorage } from '../storage/householdStorage';
@@ -108,12 +109,23 @@ export class SessionManager {
   retryNow(): void {
     this.userSubscription?.retryNow();
     this.session?.downloader.retryNow();
+    void this.signOutIfAccountDeleted();
   }
 
   /** Resolves when the queue is sent and every change is fetched, or when those attempts have failed. */
   async synchronize(): Promise<void> {
     await this.authRestored;
     if (this.isAuthenticated) await Promise.allSettled([this.session?.uploader.retryNow(), this.fetchNow()]);
+    else await this.signOutIfAccountDeleted();
+  }
+
+  /** Auth reports a deleted account as an expired sign-in. The data is erased only if the server confirms the deletion. */
+  private async signOutIfAccountDeleted(): Promise<void> {
+    const { dependencies, store } = this.options;
+    const { user, isSessionExpired } = store.getState();
+    if (!user || !isSessionExpired) return;
+    const result = await callBackend(dependencies.backend, 'getAccountStatus', { userId: user.id });
+    if (result.isSuccess && result.response.isAccountDeleted) await isFulfilled(this.signOut(user.id));
   }
 
   /** Reads the user first, because a removal ends access to the household. */
@@ -220,5 +232,6 @@ export class SessionManager {
     if (!session) return;
     session.setSyncEnabled(isAuthenticated);
     updateState(this.options.store, { isSessionExpired: !isAuthenticated && this.authUserId !== undefined });
+    void this.signOutIfAccountDeleted();
   }
 }
