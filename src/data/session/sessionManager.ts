@@ -94,14 +94,16 @@ export class SessionManager {
     return this.mutex.runExclusive(async () => {
       const user = this.session?.user;
       if (userId !== undefined && userId !== user?.id) return;
+      const { isSessionExpired } = store.getState();
       await storage.removeItem(USER_KEY);
       await this.closeSession();
       updateState(store, SIGNED_OUT_STATE);
       // The next launch erases what a storage error leaves here.
       await isFulfilled(eraseHouseholds(storage, null));
 
-      const deleteDevice = async (): Promise<void> => user && backend.deleteDevice(user.id, getDeviceId());
-      await isFulfilled(withTimeout(deleteDevice, SIGN_OUT_STEP_TIMEOUT_MS));
+      if (user && !isSessionExpired) {
+        await isFulfilled(withTimeout(() => backend.deleteDevice(user.id, getDeviceId()), SIGN_OUT_STEP_TIMEOUT_MS));
+      }
       await isFulfilled(withTimeout(() => backend.signOut(), SIGN_OUT_STEP_TIMEOUT_MS));
     });
   }
