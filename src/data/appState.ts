@@ -38,6 +38,8 @@ export interface HouseholdPreferences {
   /** Keys of banners that are derived from the data and have been dismissed, such as a "Logged twice" notice. */
   dismissedBannerKeys: string[];
   seizureTimerStartByPetId: Record<string, number>;
+  /** The stop times of the timers that are stopped, and not yet saved or discarded. */
+  seizureTimerStopByPetId: Record<string, number>;
   /** A paid receipt that the server has not answered yet. It is sent again on foreground and network return. */
   unredeemedReceipt: string | null;
 }

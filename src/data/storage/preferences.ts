@@ -13,6 +13,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
 export const DEFAULT_HOUSEHOLD_PREFERENCES: HouseholdPreferences = {
   dismissedBannerKeys: [],
   seizureTimerStartByPetId: {},
+  seizureTimerStopByPetId: {},
   unredeemedReceipt: null,
 };
 
@@ -26,6 +27,8 @@ export const preferencesSchema: z.ZodType<Preferences> = z.object({
 export const householdPreferencesSchema: z.ZodType<HouseholdPreferences> = z.object({
   dismissedBannerKeys: z.array(z.string()),
   seizureTimerStartByPetId: z.record(z.string(), z.number()),
+  // Absent from the records of version 1.0.0.
+  seizureTimerStopByPetId: z.record(z.string(), z.number()).default({}),
   unredeemedReceipt: z.string().nullable(),
 });
 

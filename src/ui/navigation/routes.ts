@@ -35,7 +35,8 @@ export type RootStackParamList = {
   NotificationPermission: undefined;
   ReminderSettings: undefined;
 
-  Plans: { restriction?: PlanRestriction } | undefined;
+  /** `logMetricParams` reopens the sheet that Plans replaced, after an upgrade. */
+  Plans: { restriction?: PlanRestriction; logMetricParams?: RootStackParamList['LogMetric'] } | undefined;
   JoinHousehold: { inviteCode?: string } | undefined;
   TimeZone: undefined;
   Profile: undefined;

@@ -8,7 +8,7 @@ import { getMetricRestriction, listEnabledMetricTypes, type MetricType } from '.
 import { METRIC_LABELS } from '../../../domain/metrics/metricText';
 import type { Pet } from '../../../domain/pet';
 import { getExceededLimit } from '../../../domain/plans';
-import { PetAvatar } from '../../components';
+import { OfflineEditBanner, PetAvatar } from '../../components';
 import { useHouseholdSelector, usePlan } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import { Button, ChipGroup, FormTextField, LockedState, Sheet } from '../../primitives';
@@ -38,7 +38,7 @@ function LogMetricSheet({ pet, initialType, metricId }: LogMetricSheetProps): Re
   const enabledTypes = listEnabledMetricTypes(pet, plan);
   const defaultType = hasTimer && plan.hasConditionTemplates ? 'seizure' : (enabledTypes[0] ?? 'weight');
   const [type, setType] = useState(storedMetric?.type ?? initialType ?? defaultType);
-  const { control, timer, stopTimer, saveEntry, deleteEntry, isSaving } = useMetricForm(pet, type, storedMetric);
+  const { control, timer, saveEntry, deleteEntry, isSaving } = useMetricForm(pet, type, storedMetric);
 
   // Water is always listed, so that Free shows what it lacks.
   const typeOptions = union<MetricType>(enabledTypes, ['water_ml', initialType ?? type]).map((value) => ({
@@ -48,7 +48,7 @@ function LogMetricSheet({ pet, initialType, metricId }: LogMetricSheetProps): Re
   }));
   const restriction = storedMetric ? null : (getMetricRestriction(plan, type) ?? exceededLimit);
   const hasTimerCard = type === 'seizure' && !storedMetric;
-  const isTiming = hasTimerCard && timer.startMs !== null;
+  const isTiming = hasTimerCard && timer.startMs !== null && timer.durationSec === null;
 
   return (
     <Sheet
@@ -61,10 +61,10 @@ function LogMetricSheet({ pet, initialType, metricId }: LogMetricSheetProps): Re
       {restriction && (
         <LockedState
           {...RESTRICTION_TEXTS[restriction]}
-          onSeePlans={() => navigation.replace('Plans', { restriction })}
+          onSeePlans={() => navigation.replace('Plans', { restriction, logMetricParams: { petId: pet.id, type } })}
         />
       )}
-      {!restriction && hasTimerCard && <SeizureTimerCard timer={timer} onStop={stopTimer} />}
+      {!restriction && hasTimerCard && <SeizureTimerCard timer={timer} />}
       {!restriction && !isTiming && (
         <>
           <ValueInput key={type} control={control} type={type} />
@@ -75,6 +75,7 @@ function LogMetricSheet({ pet, initialType, metricId }: LogMetricSheetProps): Re
       {storedMetric && (
         <Button label="Delete entry" icon={Trash2} variant="danger" onPress={() => deleteEntry(storedMetric)} />
       )}
+      {!restriction && <OfflineEditBanner />}
     </Sheet>
   );
 }

@@ -38,14 +38,14 @@ function MetricContent({ pet, type }: { pet: Pet; type: MetricType }): ReactElem
   const { series, curve, recordedDates, dayCount } = view;
 
   const title = getMetricTitle(type);
-  const isTiming = useSeizureTimer(pet.id).startMs !== null && type === 'seizure';
+  const hasTimer = useSeizureTimer(pet.id).startMs !== null && type === 'seizure';
   const restriction = getMetricRestriction(plan, type);
   const footer = restriction ? (
     <Button label="See plans" onPress={() => navigation.navigate('Plans', { restriction })} />
   ) : (
     <Button
-      label={isTiming ? 'Open running timer' : `Log ${METRIC_LABELS[type].toLowerCase()}`}
-      icon={isTiming ? Timer : Plus}
+      label={hasTimer ? 'Open timer' : `Log ${METRIC_LABELS[type].toLowerCase()}`}
+      icon={hasTimer ? Timer : Plus}
       onPress={() => navigation.navigate('LogMetric', { petId: pet.id, type })}
     />
   );

@@ -22,7 +22,7 @@ export function PetMetricsSection({ petId }: { petId: string }): ReactElement | 
   const formatter = useFormatter();
   const plan = usePlan();
   const pet = useHouseholdSelector(({ pets }) => findLiveDocument(pets, petId));
-  const timerStartMs = useSeizureTimer(petId).startMs;
+  const timer = useSeizureTimer(petId);
   const history = useHistory(useHistoryWindow());
   const petMetrics = usePetMetrics(petId);
   if (!pet) return null;
@@ -35,12 +35,12 @@ export function PetMetricsSection({ petId }: { petId: string }): ReactElement | 
 
   return (
     <Section title="Health" action={{ label: 'Templates', onPress: () => navigation.navigate('Templates', { petId }) }}>
-      {timerStartMs !== null && plan.hasConditionTemplates && (
+      {timer.startMs !== null && plan.hasConditionTemplates && (
         <Banner
           tone="warning"
           icon={Timer}
-          title="Seizure timer running"
-          message={`Started ${formatter.formatDateTime(timerStartMs)}`}
+          title={timer.durationSec === null ? 'Seizure timer running' : 'Timed seizure not saved yet'}
+          message={`Started ${formatter.formatDateTime(timer.startMs)}`}
           actions={[
             { label: 'Open timer', onPress: () => navigation.navigate('LogMetric', { petId, type: 'seizure' }) },
           ]}

@@ -1,11 +1,11 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatSeconds } from '../../../domain/metrics/metricText';
 import { useClient, useFormatter } from '../../hooks';
-import { Button, Card, Row, Stack, Text, useConfirm } from '../../primitives';
+import { Banner, Button, Card, Row, Stack, Text, useConfirm } from '../../primitives';
 import type { SeizureTimer } from './useSeizureTimer';
 
 const TICK_INTERVAL_MS = 250;
@@ -26,22 +26,32 @@ function ElapsedTime({ startMs }: { startMs: number }): ReactElement {
   );
 }
 
-export function SeizureTimerCard({ timer, onStop }: { timer: SeizureTimer; onStop: () => void }): ReactElement {
+export function SeizureTimerCard({ timer }: { timer: SeizureTimer }): ReactElement {
   const formatter = useFormatter();
   const confirm = useConfirm();
 
   const discardTimer = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: 'Discard the timer?',
-      message: 'The time measured so far will be lost.',
+      message: 'The measured time will be lost.',
       confirmLabel: 'Discard',
-      cancelLabel: 'Keep timing',
+      cancelLabel: 'Keep it',
       destructive: true,
     });
     if (isConfirmed) timer.clear();
   };
 
   if (timer.startMs === null) return <Button label="Start timer" icon={Timer} variant="tinted" onPress={timer.start} />;
+  if (timer.durationSec !== null) {
+    return (
+      <Banner
+        icon={Timer}
+        title={`Timed ${formatSeconds(timer.durationSec)}`}
+        message="Kept on this phone until you save it."
+        actions={[{ label: 'Discard timer', onPress: discardTimer }]}
+      />
+    );
+  }
   return (
     <Card tone="warning">
       <Stack gap="xs">
@@ -52,7 +62,7 @@ export function SeizureTimerCard({ timer, onStop }: { timer: SeizureTimer; onSto
       </Stack>
       <Row gap="sm" wrap>
         <Button label="Cancel timer" variant="secondary" onPress={discardTimer} style={styles.button} />
-        <Button label="Stop timer" icon={Square} onPress={onStop} style={styles.button} />
+        <Button label="Stop timer" icon={CircleStop} onPress={timer.stop} style={styles.button} />
       </Row>
     </Card>
   );

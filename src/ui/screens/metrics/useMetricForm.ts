@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import type { ChangeDraft } from '../../../domain/changes/change';
@@ -19,11 +19,11 @@ import { useCloseSheet, useConfirm, useDiscardGuard, useToast } from '../../prim
 import { usePetMetrics } from './usePetMetrics';
 import { type SeizureTimer, useSeizureTimer } from './useSeizureTimer';
 
+const TIMED_FIELD_NAMES = ['recordedAt', 'minutes', 'seconds'] as const;
+
 interface MetricForm {
   control: Control<MetricFormValues, unknown, MetricFields>;
   timer: SeizureTimer;
-  /** Moves the running timer's start and duration into the form. */
-  stopTimer: () => void;
   saveEntry: () => void;
   deleteEntry: (metric: Metric) => void;
   isSaving: boolean;
@@ -48,14 +48,27 @@ export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric |
     const units = { weight: getUnit('weight'), water_ml: getUnit('water_ml'), glucose: getUnit('glucose') };
     return createEmptyValues(units, clock.getNowMs());
   });
-  const { control, handleSubmit, setValue, formState } = useForm<MetricFormValues, unknown, MetricFields>({
+  const { control, handleSubmit, setValue, resetField, formState } = useForm<MetricFormValues, unknown, MetricFields>({
     defaultValues,
     resolver: (...args) => zodResolver(createMetricFormSchema({ type, formatter, nowMs: clock.getNowMs() }))(...args),
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
 
+  const { startMs, durationSec } = timer;
+  const isTimedEntry = type === 'seizure' && !storedMetric && startMs !== null && durationSec !== null;
+  // A stopped timer fills the form, until it is discarded or another type is chosen.
+  useEffect(() => {
+    if (!isTimedEntry) return undefined;
+    const { minutes, seconds } = splitDuration(durationSec);
+    setValue('recordedAt', startMs);
+    setValue('seconds', seconds);
+    setValue('minutes', minutes, { shouldValidate: true });
+    return () => TIMED_FIELD_NAMES.forEach((fieldName) => resetField(fieldName));
+  }, [isTimedEntry, startMs, durationSec, setValue, resetField]);
+
   const submitAndClose = async (draft: ChangeDraft, message: string): Promise<void> => {
     if (!(await runAction(() => client.submitChange(draft)))) return;
+    if (isTimedEntry) timer.clear();
     system.playSuccessHaptic();
     showToast({ message });
     allowLeave();
@@ -73,15 +86,6 @@ export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric |
       `${METRIC_LABELS[type]} saved: ${describeMetric(fields, formatter)}`,
     );
 
-  const stopTimer = (): void => {
-    if (timer.startMs === null) return;
-    const { minutes, seconds } = splitDuration(Math.max(1, Math.floor((clock.getNowMs() - timer.startMs) / 1000)));
-    setValue('recordedAt', timer.startMs, { shouldDirty: true });
-    setValue('seconds', seconds, { shouldDirty: true });
-    setValue('minutes', minutes, { shouldDirty: true, shouldValidate: true });
-    timer.clear();
-  };
-
   const deleteEntry = async (metric: Metric): Promise<void> => {
     const entryText = `${describeMetric(metric, formatter)} on ${formatter.formatDateTime(metric.recordedAt)}`;
     const isConfirmed = await confirm({
@@ -94,5 +98,5 @@ export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric |
       await submitAndClose({ type: 'deleteMetric', metricId: metric.id, petId: pet.id }, 'Entry deleted');
   };
 
-  return { control, timer, stopTimer, saveEntry: handleSubmit(saveFields), deleteEntry, isSaving: isRunning };
+  return { control, timer, saveEntry: handleSubmit(saveFields), deleteEntry, isSaving: isRunning };
 }
