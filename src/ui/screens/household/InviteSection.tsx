@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { isInviteOpen } from '../../../domain/household';
 import { getPlanUsage } from '../../../domain/householdData';
-import { getBlockingLimit } from '../../../domain/plans';
-import { useAction, useClient, useHouseholdData, useNowMs, usePlan, useShowFailure } from '../../hooks';
+import { useAction, useClient, useHouseholdData, useNowMs, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import { Button, Card, Section, Stack, Text } from '../../primitives';
 import { TIER_NAMES } from '../../text';
+import { usePlanGate } from '../plans/usePlanGate';
 import { InviteCard } from './InviteCard';
 
 const ILLUSTRATION_WIDTH = 168;
@@ -18,7 +18,6 @@ export function InviteSection(): ReactElement {
   const data = useHouseholdData();
   const plan = usePlan();
   const nowMs = useNowMs();
-  const showFailure = useShowFailure();
   const { runAction, isRunning } = useAction();
 
   const usage = getPlanUsage(data, nowMs);
@@ -27,11 +26,7 @@ export function InviteSection(): ReactElement {
     .filter((invite) => isInviteOpen(invite, nowMs))
     .sort((first, second) => first.expiresAt - second.expiresAt);
 
-  const createInvite = (): void => {
-    const blockingLimit = getBlockingLimit(plan, usage, 'memberLimit');
-    if (blockingLimit) showFailure(blockingLimit);
-    else void runAction(() => client.createInvite());
-  };
+  const createInvite = usePlanGate('memberLimit', () => void runAction(() => client.createInvite()));
 
   if (openInvites.length > 0) {
     return (

@@ -8,7 +8,7 @@ import { useForm } from 'react-hook-form';
 import { formatCount } from '../../../domain/format';
 import { normalizeCode } from '../../../domain/household';
 import { getAuthorName, type HouseholdData, listMembers, listPets } from '../../../domain/householdData';
-import { FirstSyncState } from '../../components';
+import { FirstSyncState, OfflineBanner } from '../../components';
 import { useAppState, useClient, useHouseholdData, useIsOwner } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -121,6 +121,7 @@ export function JoinHouseholdScreen({ route, navigation }: ScreenProps<'JoinHous
           message="You can join as soon as everything on this phone has reached the server. Check your connection."
         />
       )}
+      {pendingChangeCount === 0 && <OfflineBanner message="Joining a household needs a connection." />}
       {warning && <Banner tone="warning" icon={BellOff} {...warning} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { getAuthorName } from '../../../domain/householdData';
 import { getLocalTime } from '../../../domain/time';
-import { FirstSyncState } from '../../components';
+import { FirstSyncState, OfflineEditBanner } from '../../components';
 import { useAction, useAppState, useClient, useFormatter, useHouseholdData, useIsOwner, useNowMs } from '../../hooks';
 import {
   Banner,
@@ -81,6 +81,7 @@ export function TimeZoneScreen(): ReactElement {
 
   return (
     <Screen title="Time zone">
+      {isOwner && <OfflineEditBanner />}
       <Section title="Right now">
         <ListGroup>
           <ListRow icon={House} title="Home" subtitle={homeName} value={formatCurrentTime(homeTimeZone)} />

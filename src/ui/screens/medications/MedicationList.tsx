@@ -12,7 +12,7 @@ import { useCanEdit, useFormatter, useHouseholdData, useToday } from '../../hook
 import { Illustration } from '../../illustrations';
 import type { RootNavigation } from '../../navigation/routes';
 import { Button, Card, EmptyState, ListGroup, ListRow, Section } from '../../primitives';
-import { usePlanGate } from '../pets/usePlanGate';
+import { usePlanGate } from '../plans/usePlanGate';
 import { MedicationCard } from './MedicationCard';
 
 const ILLUSTRATION_WIDTH = 160;

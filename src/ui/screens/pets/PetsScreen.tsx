@@ -10,10 +10,10 @@ import { Illustration } from '../../illustrations';
 import type { RootNavigation } from '../../navigation/routes';
 import { EmptyState, IconButton, TabScreen } from '../../primitives';
 import { OverLimitBanner } from '../plans/OverLimitBanner';
+import { usePlanGate } from '../plans/usePlanGate';
 import { SyncBanner, useIsSyncBannerVisible } from '../today/SyncBanner';
 import { AccessBanner } from './AccessBanner';
 import { PetCard } from './PetCard';
-import { usePlanGate } from './usePlanGate';
 
 export function PetsScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();

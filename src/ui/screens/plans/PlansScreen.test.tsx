@@ -1,13 +1,20 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestClient } from '../../../../dev/testing/createTestClient';
-import { buildHousehold, buildHouseholdData, buildMembership, MEMBER_ID } from '../../../../dev/testing/fixtures';
+import {
+  buildHousehold,
+  buildHouseholdData,
+  buildMedication,
+  buildMembership,
+  MEMBER_ID,
+} from '../../../../dev/testing/fixtures';
 import { pressButton } from '../../../../dev/testing/pressButton';
-import { openRoute, renderApp, renderScreen } from '../../../../dev/testing/renderScreen';
+import { getRouteName, openRoute, renderApp, renderScreen } from '../../../../dev/testing/renderScreen';
 
 const FREE_DATA = buildHouseholdData({
   households: [buildHousehold({ tier: 'free' })],
   memberships: [buildMembership()],
+  medications: ['medication-1', 'medication-2', 'medication-3'].map((id) => buildMedication({ id })),
 });
 const PRO_RESPONSE = { documents: { households: [buildHousehold({ tier: 'pro', version: 2 })] } };
 
@@ -36,6 +43,60 @@ it('redeems a purchase and shows the new plan', async () => {
   await pressButton('Upgrade to Pro');
 
   expect(screen.getByRole('heading', { name: "You're on Pro" })).toBeOnTheScreen();
+});
+
+describe('after an upgrade', () => {
+  async function upgradeToPro() {
+    await pressButton('Upgrade to Pro');
+    await pressButton('Continue');
+  }
+
+  it('creates the invite that the plan had blocked', async () => {
+    const { call } = await renderFreeApp();
+    await openRoute('Household');
+    await pressButton('Invite someone');
+
+    await upgradeToPro();
+
+    expect(call.mock.calls.map(([name]) => name)).toEqual(['redeemPurchase', 'createInvite']);
+  });
+
+  it.each([
+    ['Add pet', 'Pets', undefined, 'PetEditor'],
+    ['Add medication', 'PetDetail', { petId: 'pet-1' }, 'MedicationEditor'],
+  ] as const)('continues %s', async (buttonName, routeName, params, expectedRouteName) => {
+    await renderFreeApp();
+    await openRoute(routeName, params);
+    await pressButton(buttonName);
+
+    await upgradeToPro();
+
+    expect(getRouteName()).toBe(expectedRouteName);
+  });
+
+  it('reopens Log metric on the metric that was locked', async () => {
+    await renderFreeApp();
+    await openRoute('LogMetric', { petId: 'pet-1' });
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Water' })));
+    await pressButton('See plans');
+
+    await upgradeToPro();
+
+    expect(screen.getByRole('radio', { name: 'Water' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+
+  it('does not continue an action that the user had abandoned', async () => {
+    await renderFreeApp();
+    await openRoute('Pets');
+    await pressButton('Add pet');
+    await pressButton('Back');
+    await openRoute('Plans');
+
+    await upgradeToPro();
+
+    expect(getRouteName()).toBe('Pets');
+  });
 });
 
 it.each([

@@ -7,7 +7,7 @@ import type { Tier } from '../../../domain/household';
 import { getAuthorName, getPlanUsage } from '../../../domain/householdData';
 import { PLANS } from '../../../domain/plans';
 import { getLocalDate } from '../../../domain/time';
-import { FirstSyncState } from '../../components';
+import { FirstSyncState, OfflineBanner } from '../../components';
 import { useAppState, useFormatter, useHouseholdData, useIsOwner, useNowMs, usePlan } from '../../hooks';
 import { Illustration } from '../../illustrations';
 import type { ScreenProps } from '../../navigation/routes';
@@ -54,7 +54,7 @@ function ActivatedView({ onContinue }: { onContinue: () => void }): ReactElement
 }
 
 export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactElement {
-  const restriction = route.params?.restriction;
+  const { restriction, logMetricParams } = route.params ?? {};
   const data = useHouseholdData();
   const currentPlan = usePlan();
   const isOwner = useIsOwner();
@@ -86,7 +86,13 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
         <FirstSyncState />
       </Screen>
     );
-  if (purchase.outcome?.status === 'activated') return <ActivatedView onContinue={navigation.goBack} />;
+  if (purchase.outcome?.status === 'activated') {
+    return (
+      <ActivatedView
+        onContinue={() => (logMetricParams ? navigation.replace('LogMetric', logMetricParams) : navigation.goBack())}
+      />
+    );
+  }
 
   const canUseStore = isOwner && offers.status !== 'unavailable';
   const hasPurchaseAction = selectedPlan !== currentPlan || purchase.unredeemedReceipt !== null;
@@ -97,6 +103,7 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
   return (
     <Screen title="Plans" scrollRef={scrollRef} footer={footer} gap="lg">
       {storeBanner && <Banner {...storeBanner} />}
+      {isOwner && !storeBanner && <OfflineBanner message="Changing or restoring a plan needs a connection." />}
       <Stack gap="xs" style={styles.headline}>
         <Text variant="heading" role="heading" align="center">
           {headline.title}
