@@ -13,12 +13,13 @@ import {
 } from '../../../src/domain/householdData';
 import { getReference, type ProcessedChange, selectDocuments } from '../database/collections';
 import { collectDocuments, combineDocuments, filterByHousehold, listDocuments } from '../database/documentSets';
-import { buildQuery, fetchDocuments } from '../database/queries';
+import { buildQuery, fetchDocuments, fetchDocumentsAtRevision } from '../database/queries';
 import {
   authorizeMember,
   createNotMemberRefusal,
   fetchPlanUsageDocuments,
   readRevision,
+  type RevisionRead,
 } from '../households/lockHousehold';
 
 /** The changes that a plan limit can refuse. They need every pet, medication and membership. */
@@ -56,15 +57,18 @@ export function listAddressedPaths(change: Change): string[] {
   ];
 }
 
-async function fetchDoseEntries(householdId: string, changes: Change[]): Promise<DocumentSet> {
+async function fetchDoseEntries(
+  { householdId, changes }: ChangeBatch,
+  revisionRead: Promise<RevisionRead>,
+): Promise<DocumentSet> {
   const filters = uniqBy(
     changes.filter(isDoseChange).map(({ medicationId, date }) => ({ householdId, medicationId, date })),
     ({ medicationId, date }) => `${medicationId}_${date}`,
   );
   if (filters.length === 0) return {};
   const [doseLogs, doseConflicts] = await Promise.all([
-    fetchDocuments(buildQuery('byDoseDate', 'doseLogs', ...filters)),
-    fetchDocuments(buildQuery('byDoseDate', 'doseConflicts', ...filters)),
+    fetchDocumentsAtRevision(buildQuery('byDoseDate', 'doseLogs', ...filters), revisionRead),
+    fetchDocumentsAtRevision(buildQuery('byDoseDate', 'doseConflicts', ...filters), revisionRead),
   ]);
   return { doseLogs, doseConflicts };
 }
@@ -87,16 +91,10 @@ async function fetchPlanLimitDocuments(householdId: string, changes: Change[]): 
   return { ...documents, memberships };
 }
 
-/** Authorizes the member and loads what `changes` need in two round trips: documents by id, then queries. */
-export async function loadChangeData(transaction: Transaction, batch: ChangeBatch): Promise<ChangeData> {
+/** Authorizes the member, and adds the documents that the addressed ones lead to. */
+async function loadAuthorizedData(batch: ChangeBatch, revisionRead: Promise<RevisionRead>): Promise<ChangeData> {
   const { householdId, userId, changes } = batch;
-  const paths = uniq([
-    `memberships/${getMembershipId(householdId, userId)}`,
-    ...changes.map(({ changeId }) => `processedChanges/${getMarkerId(householdId, changeId)}`),
-    ...changes.flatMap(listAddressedPaths),
-  ]);
-  const references = paths.map((path) => getFirestore().doc(path));
-  const { household, revision, snapshots } = await readRevision(transaction, householdId, references);
+  const { household, revision, snapshots } = await revisionRead;
   if (!household) throw createNotMemberRefusal(householdId);
 
   const addressedDocuments = collectDocuments(snapshots);
@@ -105,7 +103,6 @@ export async function loadChangeData(transaction: Transaction, batch: ChangeBatc
 
   const relatedDocuments = await Promise.all([
     fetchPlanLimitDocuments(householdId, changes),
-    fetchDoseEntries(householdId, changes),
     fetchDeletedPets(ownDocuments),
   ]);
   return {
@@ -117,4 +114,21 @@ export async function loadChangeData(transaction: Transaction, batch: ChangeBatc
       .filter(({ document }) => document.householdId !== householdId)
       .map(({ path }) => path),
   };
+}
+
+/** Authorizes the member and loads what `changes` need. The dose queries run concurrently with the reads by id. */
+export async function loadChangeData(transaction: Transaction, batch: ChangeBatch): Promise<ChangeData> {
+  const { householdId, userId, changes } = batch;
+  const paths = uniq([
+    `memberships/${getMembershipId(householdId, userId)}`,
+    ...changes.map(({ changeId }) => `processedChanges/${getMarkerId(householdId, changeId)}`),
+    ...changes.flatMap(listAddressedPaths),
+  ]);
+  const references = paths.map((path) => getFirestore().doc(path));
+  const revisionRead = readRevision(transaction, householdId, references);
+  const [changeData, doseEntries] = await Promise.all([
+    loadAuthorizedData(batch, revisionRead),
+    fetchDoseEntries(batch, revisionRead),
+  ]);
+  return { ...changeData, data: mergeDocuments(changeData.data, doseEntries) };
 }

@@ -1,4 +1,4 @@
-import { Filter, type Query } from 'firebase-admin/firestore';
+import { Filter, type Query, type Timestamp } from 'firebase-admin/firestore';
 
 import { getCollection, type StoredCollectionName, type StoredDocuments } from './collections';
 
@@ -52,4 +52,17 @@ export function buildQuery<Name extends keyof Definitions, Collection extends De
  */
 export async function fetchDocuments<Document>(query: Query<Document>): Promise<Document[]> {
   return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
+
+/**
+ * Like `fetchDocuments`, but starts while the transaction is still reading the revision. The query is repeated if it ran
+ * before that revision was committed.
+ */
+export async function fetchDocumentsAtRevision<Document>(
+  query: Query<Document>,
+  revisionRead: Promise<{ revisionTime: Timestamp | undefined }>,
+): Promise<Document[]> {
+  const [snapshot, { revisionTime }] = await Promise.all([query.get(), revisionRead]);
+  const isCurrent = revisionTime !== undefined && snapshot.readTime >= revisionTime;
+  return isCurrent ? snapshot.docs.map((document) => document.data()) : fetchDocuments(query);
 }

@@ -1,4 +1,4 @@
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Timestamp, Transaction } from 'firebase-admin/firestore';
 
 import type { Household, Membership } from '../../../src/domain/household';
 import {
@@ -25,10 +25,12 @@ export interface LockedHousehold {
   writeDocuments(documents: DocumentSet): DocumentSet;
 }
 
-interface RevisionRead {
+export interface RevisionRead {
   /** Undefined when no household has the id. */
   household: Household | undefined;
   revision: number;
+  /** The commit time of `revision`. Undefined when there is none. */
+  revisionTime: Timestamp | undefined;
   /** The snapshots of `otherReferences`. */
   snapshots: DocumentSnapshot[];
 }
@@ -47,6 +49,7 @@ export async function readRevision(
   return {
     household: selectDocuments(snapshots, 'households')[0],
     revision: selectDocuments(snapshots, 'revisions')[0]?.revision ?? 0,
+    revisionTime: snapshots[0]?.updateTime,
     snapshots: snapshots.slice(ownReferences.length),
   };
 }
