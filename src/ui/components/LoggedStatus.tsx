@@ -1,5 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DoseEntry } from '../../domain/doses/doseEntry';
@@ -25,7 +25,8 @@ export function useHasUnsyncedEntry(entries: DoseEntry[]): boolean {
 export function LoggedStatus({ entry }: { entry: DoseEntry }): ReactElement {
   const formatter = useFormatter();
   const description = useHouseholdSelector((data) => describeEntry(data, entry, formatter));
-  const isUnsynced = useHasUnsyncedEntry([entry]);
+  // The mark is not part of the frame that answers a tap.
+  const isUnsynced = useDeferredValue(useHasUnsyncedEntry([entry]), false);
   return (
     <Row gap="sm">
       <MemberAvatar userId={entry.byUserId} size={24} />
