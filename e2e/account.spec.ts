@@ -25,7 +25,7 @@ test('a first sign-in with an e-mailed code ends on an empty Today @acceptance-1
 test('a mistyped invite is corrected at first sign-in, with the same sign-in code', async ({ openPhone }) => {
   const inviteCode = createInviteCode();
   await createHousehold({ pets: [{ medications: [{}] }] }, (data) => addInvite(data, inviteCode));
-  const phone = await openPhone();
+  const phone = await openPhone({ notificationPermission: 'undetermined' });
   const email = createEmailAddress();
 
   await getTextbox(phone, 'Email').fill(email);
@@ -37,7 +37,7 @@ test('a mistyped invite is corrected at first sign-in, with the same sign-in cod
   await getTextbox(phone, 'Invite code').fill(inviteCode.toLowerCase());
   await pressButtons(phone, 'Sign in');
   await getTextbox(phone, 'Your name').fill('Cleo');
-  await pressButtons(phone, 'Continue');
+  await pressButtons(phone, 'Continue', 'Turn on reminders');
 
   await expect(phone.page.getByRole('button', { name: /^Given: Insulin for Miso/ }).first()).toBeVisible();
   await phone.openTab('Household');

@@ -5,7 +5,7 @@ import { omitBy } from 'es-toolkit/object/omitBy';
 import type { DoseEntry } from './doses/doseEntry';
 import { isLive, type SyncedDocument } from './fields';
 import { getMembershipId, type Household, type Invite, type Membership } from './household';
-import { getMedicationStatus, type Medication } from './medications/medication';
+import { getCurrentSchedule, getMedicationStatus, type Medication } from './medications/medication';
 import type { Metric } from './metrics/metric';
 import type { Pet } from './pet';
 import type { PlanUsage } from './plans';
@@ -159,6 +159,11 @@ export function listMedications(data: HouseholdData, petId?: string): Medication
 
 export function listActiveMedications(data: HouseholdData, today: LocalDate, petId?: string): Medication[] {
   return listMedications(data, petId).filter((medication) => getMedicationStatus(medication, today) === 'active');
+}
+
+/** Returns whether an active medication has dose times, and therefore reminders. */
+export function hasScheduledMedication(data: HouseholdData, today: LocalDate): boolean {
+  return listActiveMedications(data, today).some((medication) => getCurrentSchedule(medication).repeat !== 'asNeeded');
 }
 
 /** Returns a pet's metrics in the loaded months, oldest first. */

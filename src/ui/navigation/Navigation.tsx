@@ -13,6 +13,7 @@ import { useTheme, type Theme } from '../theme';
 import { navigationRef } from './navigationRef';
 import { RootNavigator, type SessionStage } from './RootNavigator';
 import { useInviteLink } from './useInviteLink';
+import { usePermissionPrompt } from './usePermissionPrompt';
 
 const DOCUMENT_TITLE = { formatter: () => 'Dosetail' };
 
@@ -60,6 +61,7 @@ export function Navigation(): ReactElement {
 
   useInviteLink(readyStage);
   useRequestedDose(readyStage === 'signedIn');
+  usePermissionPrompt(stage, readyStage !== null);
 
   return (
     <NavigationContainer
