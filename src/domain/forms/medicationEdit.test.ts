@@ -230,13 +230,39 @@ describe('the gap between doses after an edit', () => {
   const data = buildData({ times: buildDoseTimes('11:00', '23:00') });
 
   it('is reported when a time moves across midnight', () => {
-    expect(fillForm(data, { times: ['00:00', '12:00'] }).preview?.shortGap).toMatchObject({
+    expect(fillForm(data, { times: ['00:00', '12:00'] }).preview?.irregularGap).toMatchObject({
+      kind: 'short',
       slot: { date: '2027-03-09', time: '00:00' },
       durationMs: 3_600_000,
     });
   });
 
   it('is not reported when the times move within the day', () => {
-    expect(fillForm(data, { times: ['10:00', '22:00'] }).preview?.shortGap).toBeNull();
+    expect(fillForm(data, { times: ['10:00', '22:00'] }).preview?.irregularGap).toBeNull();
+  });
+});
+
+describe('a long gap', () => {
+  it.each([
+    ['a missed 00:00 dose moves to 23:00', ['00:00'], ['23:00'], { date: '2027-03-09', time: '23:00' }, 47],
+    ['a due 06:00 dose moves to 23:00', ['06:00'], ['23:00'], { date: '2027-03-08', time: '23:00' }, 41],
+    ['two times move back across midnight', ['00:00', '12:00'], ['11:00', '23:00'], { date: '2027-03-09' }, 24],
+  ])('is reported when %s', (_, storedTimes, times, slot, expectedHours) => {
+    const { preview } = fillForm(buildData({ times: buildDoseTimes(...storedTimes) }), { times });
+
+    expect(preview?.irregularGap).toMatchObject({ kind: 'long', slot, durationMs: expectedHours * 3_600_000 });
+  });
+
+  it('counts from the time under which a dose was logged', () => {
+    const data = logFirstDose(buildData({ times: buildDoseTimes('07:00') }));
+
+    expect(fillForm(data, { times: ['23:00'] }).preview?.irregularGap).toMatchObject({ durationMs: 40 * 3_600_000 });
+  });
+
+  it.each<Partial<Schedule>>([
+    { times: buildDoseTimes('08:00', '10:00') },
+    { repeat: 'everyN', everyN: 2, startDate: '2027-03-07', times: buildDoseTimes('08:00') },
+  ])('is not reported for the regular gaps of a schedule (case %#)', (schedule) => {
+    expect(fillForm(buildData(schedule), {}).preview?.irregularGap).toBeNull();
   });
 });

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 
-import type { ShortGap } from '../../../../domain/doses/shortGap';
+import type { DoseGap } from '../../../../domain/doses/doseGaps';
 import { formatDuration, type Formatter } from '../../../../domain/format';
 import { getMedicationPreview, type MedicationPreview } from '../../../../domain/forms/medicationPreview';
 import type { Medication } from '../../../../domain/medications/medication';
@@ -26,9 +26,9 @@ function describeNextDoses({ schedule, nextSlots }: MedicationPreview, today: Lo
 }
 
 /** `Tomorrow 00:00 is only 1 h after the previous dose.` */
-function describeShortGap({ slot, durationMs }: ShortGap, today: LocalDate, formatter: Formatter): string {
+function describeGap({ kind, slot, durationMs }: DoseGap, today: LocalDate, formatter: Formatter): string {
   const slotText = `${describeDay(slot.date, today, formatter)} ${formatter.formatTime(slot.scheduledAt)}`;
-  return `${slotText} is only ${formatDuration(durationMs)} after the previous dose.`;
+  return `${slotText} is ${kind === 'short' ? 'only ' : ''}${formatDuration(durationMs)} after the previous dose.`;
 }
 
 export function ScheduleSummary({ initialMedication }: { initialMedication: Medication | null }): ReactElement {
@@ -47,9 +47,9 @@ export function ScheduleSummary({ initialMedication }: { initialMedication: Medi
         <Stack flex gap="none">
           <Text variant="secondaryStrong">{summarizeSchedule(preview.schedule, today, formatter)}</Text>
           <Text variant="secondary">{describeNextDoses(preview, today, formatter)}</Text>
-          {preview.shortGap && (
+          {preview.irregularGap && (
             <Text variant="secondaryStrong" color="warning" role="alert">
-              {describeShortGap(preview.shortGap, today, formatter)}
+              {describeGap(preview.irregularGap, today, formatter)}
             </Text>
           )}
         </Stack>
