@@ -38,6 +38,7 @@ const CREATE_MEDICATION: ChangeDraft = {
 };
 const REFILL: ChangeDraft = { type: 'refillMedication', medicationId: 'medication-1', quantity: 30 };
 const APPLY_TEMPLATE: ChangeDraft = { type: 'setPetCondition', petId: 'pet-1', condition: 'diabetes', isEnabled: true };
+const REMOVE_EPILEPSY_TEMPLATE: ChangeDraft = { ...APPLY_TEMPLATE, condition: 'epilepsy', isEnabled: false };
 
 function buildScheduleDraft(schedule: Partial<Schedule>): ChangeDraft {
   return { type: 'updateMedication', medicationId: 'medication-1', fields: {}, schedule, effectiveFrom };
@@ -94,6 +95,15 @@ describe('roles', () => {
 
     expect(getOutcomeLabel(data, { type: 'deleteMetric', metricId: 'metric-1', petId: 'pet-1' })).toBe('notAuthor');
   });
+});
+
+it("keeps a pet's other template and its entries when one template is removed", () => {
+  const data = buildHouseholdData({ pets: [buildPet({ conditions: ['epilepsy'] })], metrics: [buildMetric()] });
+
+  const editedData = commitDraft(commitDraft(data, APPLY_TEMPLATE, NOON), REMOVE_EPILEPSY_TEMPLATE, NOON);
+
+  expect(editedData.pets['pet-1']?.conditions).toEqual(['diabetes']);
+  expect(listMetrics(editedData, 'pet-1')).toHaveLength(1);
 });
 
 describe('plan limits', () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getDose } from '../../../../dev/testing/doseFixtures';
 import {
   buildHousehold,
   buildHouseholdData,
@@ -51,6 +52,15 @@ it('tells an owner who is alone that leaving deletes the pets', async () => {
   await pressButton('Leave household, Deletes it, with its pets and records');
 
   expect(screen.getByText(/the household is deleted, with 1 pet/)).toBeOnTheScreen();
+});
+
+it('warns a member who is leaving about a change that has not synced', async () => {
+  const { client } = await renderScreen('Household', undefined, { userId: MEMBER_ID });
+  await act(() => client.logDose(getDose(buildHouseholdData(), '2027-03-08 07:00'), 'given'));
+
+  await pressButton('Leave household');
+
+  expect(screen.getByText(/^1 change/)).toBeOnTheScreen();
 });
 
 it('does not let an owner with members leave', async () => {

@@ -188,6 +188,15 @@ describe('banners', () => {
     expect(screen.queryByText('Logged twice: Insulin for Miso')).toBeNull();
   });
 
+  it('lets the other member dismiss a dose logged twice', async () => {
+    const firstLogData = commitLog(baseData, morningDose, '2027-03-08 07:02');
+    await renderToday({ data: commitLog(firstLogData, morningDose, '2027-03-08 07:20', MEMBER_ID) });
+
+    await pressButton('Dismiss: Logged twice: Insulin for Miso');
+
+    expect(screen.queryByText('Logged twice: Insulin for Miso')).toBeNull();
+  });
+
   it('names the day of a dose that was logged twice before today', async () => {
     const data = commitLog(
       commitLog(baseData, morningDose, '2027-03-08 07:02'),
