@@ -64,7 +64,7 @@ export function listDoseEntries(data: HouseholdData, address: DoseAddress): Dose
 }
 
 /** A logged dose shows the time and amount that it was logged with, and exists even if its slot no longer does. */
-function listMedicationDoses(medication: Medication, entries: DoseEntry[], date: LocalDate, timeZone: string): Dose[] {
+function createDoses(medication: Medication, entries: DoseEntry[], date: LocalDate, timeZone: string): Dose[] {
   const createDose = (slot: DoseSlot, doseEntries: DoseEntry[], scheduledAt: number): Dose =>
     Object.assign(getDoseSlot(slot), {
       key: getDoseKey(slot),
@@ -98,9 +98,7 @@ export function listDosesOnDate(
     .filter(({ id, petId }) => (filter.petId ?? petId) === petId && (filter.medicationId ?? id) === id)
     .filter(({ petId }) => data.pets[petId]?.deletedAt === null)
     .sort((first, second) => getPetCreatedAt(first) - getPetCreatedAt(second) || first.createdAt - second.createdAt)
-    .flatMap((medication) =>
-      listMedicationDoses(medication, entriesByMedicationId[medication.id] ?? [], date, timeZone),
-    )
+    .flatMap((medication) => createDoses(medication, entriesByMedicationId[medication.id] ?? [], date, timeZone))
     .sort((first, second) => first.scheduledAt - second.scheduledAt);
 }
 
@@ -109,8 +107,21 @@ export function listDoses(data: HouseholdData, range: DateRange, timeZone: strin
   return listDates(range).flatMap((date) => listDosesOnDate(data, date, timeZone, filter));
 }
 
+/** Returns one medication's doses of `date`, in no particular order, without visiting the other medications. */
+export function listMedicationDoses(
+  data: HouseholdData,
+  medicationId: string,
+  date: LocalDate,
+  timeZone: string,
+): Dose[] {
+  const medication = data.medications[medicationId];
+  if (!medication || data.pets[medication.petId]?.deletedAt !== null) return [];
+  const entries = (data.doseEntriesByDate[date] ?? []).filter((entry) => entry.medicationId === medicationId);
+  return createDoses(medication, entries, date, timeZone);
+}
+
 export function findDose(data: HouseholdData, address: DoseAddress, timeZone: string): Dose | null {
-  const doses = listDosesOnDate(data, address.date, timeZone, { medicationId: address.medicationId });
+  const doses = listMedicationDoses(data, address.medicationId, address.date, timeZone);
   return doses.find((dose) => isSameDose(dose, address)) ?? null;
 }
 

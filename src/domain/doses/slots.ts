@@ -82,8 +82,7 @@ function listDosesAcrossVersions(versions: ScheduleVersion[], date: LocalDate): 
   return doses;
 }
 
-/** Derives the slots of one medication on `date`, in time order. Only `scheduledAt` depends on `timeZone`. */
-export function listSlots(medication: SlotSource, date: LocalDate, timeZone: string): ScheduledSlot[] {
+function deriveSlots(medication: SlotSource, date: LocalDate, timeZone: string): ScheduledSlot[] {
   const doses = listDosesAcrossVersions(medication.scheduleVersions, date);
   return doses
     .map((dose, index) => {
@@ -100,4 +99,17 @@ export function listSlots(medication: SlotSource, date: LocalDate, timeZone: str
       };
     })
     .sort((first, second) => first.scheduledAt - second.scheduledAt);
+}
+
+/** An edit replaces `scheduleVersions`, which releases the slots that were derived from it. */
+const slotCaches = new WeakMap<ScheduleVersion[], Map<string, ScheduledSlot[]>>();
+
+/** Returns the slots of one medication on `date`, in time order. Only `scheduledAt` depends on `timeZone`. */
+export function listSlots(medication: SlotSource, date: LocalDate, timeZone: string): readonly ScheduledSlot[] {
+  const cache = slotCaches.get(medication.scheduleVersions) ?? new Map<string, ScheduledSlot[]>();
+  slotCaches.set(medication.scheduleVersions, cache);
+  const cacheKey = `${medication.id}/${date}/${timeZone}`;
+  const slots = cache.get(cacheKey) ?? deriveSlots(medication, date, timeZone);
+  cache.set(cacheKey, slots);
+  return slots;
 }

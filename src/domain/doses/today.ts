@@ -3,7 +3,7 @@ import { countBy } from 'es-toolkit/array/countBy';
 import { type HouseholdData, listMedications } from '../householdData';
 import { getCurrentSchedule, type Medication } from '../medications/medication';
 import { addDays, getLocalDate, getMonth, HOUR_MS, listMonths, type LocalDate, type Month } from '../time';
-import { type Dose, findDose, getDoseStatus, getLoggedAction, listDosesOnDate } from './dose';
+import { type Dose, findDose, getDoseStatus, getLoggedAction, listDosesOnDate, listMedicationDoses } from './dose';
 import type { ScheduledSlot } from './slots';
 import { findPreviousSlot } from './slotSearch';
 
@@ -69,7 +69,7 @@ function findCarriedOverDose(
   if (dose.entries.length > 0) {
     return dose.entries.some(({ serverReceivedAt }) => getLocalDate(serverReceivedAt, timeZone) >= today) ? dose : null;
   }
-  const isSuperseded = listDosesOnDate(data, today, timeZone, { medicationId: medication.id }).some(
+  const isSuperseded = listMedicationDoses(data, medication.id, today, timeZone).some(
     ({ scheduledAt, entries }) => scheduledAt <= nowMs || getLoggedAction(entries) === 'given',
   );
   return isSuperseded ? null : dose;
