@@ -1,6 +1,7 @@
 import { commitDraft, commitLog, commitScheduleEdit, getDose, getMedication } from '../../../dev/testing/doseFixtures';
 import {
   buildChange,
+  buildHousehold,
   buildHouseholdData,
   buildLogDraft,
   buildMedication,

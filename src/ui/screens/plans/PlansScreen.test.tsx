@@ -86,6 +86,21 @@ describe('after an upgrade', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
+  it.each([
+    ['Templates', 'Apply Diabetes'],
+    ['Report', 'Export PDF'],
+  ] as const)('returns to an unlocked %s screen', async (routeName, expectedButtonName) => {
+    const { call } = await renderFreeApp();
+    call.mockResolvedValue({ documents: { households: [buildHousehold({ tier: 'care', version: 2 })] } });
+    await openRoute(routeName, { petId: 'pet-1' });
+    await pressButton('See plans');
+
+    await pressButton('Upgrade to Care');
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
+  });
+
   it('does not continue an action that the user had abandoned', async () => {
     await renderFreeApp();
     await openRoute('Pets');
