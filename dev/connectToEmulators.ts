@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  getFirestore as getLiteFirestore,
+} from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import type { FirebaseServices } from '../src/data/backend/firebaseBackend';
 import { createFirebaseServices } from '../src/data/device/firebaseServices';
@@ -21,6 +25,7 @@ export function connectToEmulators(appName: string, appAddress: string, persiste
   const firebase = createFirebaseServices(app, persistence);
   connectAuthEmulator(firebase.auth, getOrigin(ports.auth), { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, hostname, ports.firestore);
+  connectLiteEmulator(getLiteFirestore(app), hostname, ports.firestore);
   connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
   return { firebase, relayUrl: getOrigin(ports.relay) };
 }

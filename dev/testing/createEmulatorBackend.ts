@@ -8,6 +8,10 @@ import {
   type FirestoreSettings,
   initializeFirestore,
 } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  getFirestore as getLiteFirestore,
+} from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import type { Backend } from '../../src/data/backend/backend';
@@ -23,6 +27,10 @@ export interface EmulatorBackend extends Backend {
   dispose(): Promise<void>;
 }
 
+function rejectRequest(): Promise<never> {
+  return Promise.reject(new Error('isOnline is false'));
+}
+
 /** The production backend on a Firebase app of its own, with a switch for the network. */
 export function createEmulatorBackend(
   firestoreSettings: FirestoreSettings = {},
@@ -35,6 +43,7 @@ export function createEmulatorBackend(
   const functions = getFunctions(app);
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectLiteEmulator(getLiteFirestore(app), host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
 
   const backend = createFirebaseBackend({ auth, firestore, functions });
@@ -43,8 +52,9 @@ export function createEmulatorBackend(
 
   return {
     ...backend,
-    call: (name, request) => (isOnline ? backend.call(name, request) : Promise.reject(new Error('isOnline is false'))),
+    call: (name, request) => (isOnline ? backend.call(name, request) : rejectRequest()),
     fetch: (query) => queryLock.runExclusive(() => backend.fetch(query)),
+    download: (query) => (isOnline ? backend.download(query) : rejectRequest()),
     listen: (...parameters) => listeners.listen(...parameters),
     reconnect: () => listeners.runDetached(async () => (isOnline ? backend.reconnect() : undefined)),
     signOut: () => listeners.runDetached(() => backend.signOut()),

@@ -48,6 +48,7 @@ export function createUnreachableBackend(authUserId: string | null): Backend {
   return {
     call: rejectRequest,
     fetch: rejectRequest,
+    download: rejectRequest,
     listen: () => () => undefined,
     reconnect: async () => undefined,
     signIn: async () => undefined,

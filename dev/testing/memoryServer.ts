@@ -90,6 +90,7 @@ export class MemoryServer {
         return this.commitChanges(request.householdId, userId, changes);
       },
       fetch: async (query) => this.readDocuments(query),
+      download: async (query) => this.readDocuments(query),
       listen: (query, onSnapshot, onError) => {
         const listener = { query, onSnapshot, onError };
         this.listeners.add(listener);

@@ -8,9 +8,12 @@ export interface QueryFilter {
   value: string | number;
 }
 
-export interface CollectionQuery {
+export interface FilterQuery {
   collection: CollectionName;
   filters: QueryFilter[];
+}
+
+export interface CollectionQuery extends FilterQuery {
   /** Returns only the document with the highest value of this field. */
   maxByField?: string;
 }
@@ -35,6 +38,8 @@ export interface Backend {
   call<Name extends CallableName>(name: Name, request: CallableRequest<Name>): Promise<unknown>;
   /** Reads from the server, and rejects when offline. */
   fetch(query: BackendQuery): Promise<unknown[]>;
+  /** Like `fetch`, for a large result. It can arrive after a newer snapshot, so merge its documents by `version`. */
+  download(query: FilterQuery): Promise<unknown[]>;
   /** The listener has ended once `onError` is called. */
   listen(query: BackendQuery, onSnapshot: (snapshot: Snapshot) => void, onError: () => void): Unsubscribe;
   /** Reopens Firestore's connection without waiting for its own backoff. */

@@ -24,6 +24,7 @@ import { type Functions, FunctionsError, httpsCallable } from 'firebase/function
 
 import { isFulfilled } from '../promises';
 import type { Backend, CollectionQuery, DocumentQuery, Snapshot } from './backend';
+import { downloadDocuments } from './downloadDocuments';
 
 export interface FirebaseServices {
   auth: Auth;
@@ -74,6 +75,7 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseSe
           : await getDocsFromServer(buildQuery(target));
       return convertSnapshot(snapshot).documents;
     },
+    download: (target) => downloadDocuments(firestore.app, target),
     listen(target, listener, onError) {
       const onNext = (snapshot: DocumentSnapshot | QuerySnapshot): void => listener(convertSnapshot(snapshot));
       return 'documentId' in target

@@ -1,6 +1,6 @@
 import type { CollectionName } from '../../domain/householdData';
 import { addMonths, getWallClockMs, type Month } from '../../domain/time';
-import type { CollectionQuery, QueryFilter } from './backend';
+import type { CollectionQuery, FilterQuery, QueryFilter } from './backend';
 
 /** These collections are downloaded and stored by month. */
 export const HISTORY_COLLECTIONS = ['doseLogs', 'doseConflicts', 'metrics'] as const;
@@ -33,7 +33,7 @@ export function createMonthQuery(
   householdId: string,
   month: Month,
   includesLaterMonths: boolean,
-): CollectionQuery {
+): FilterQuery {
   const createBound = (operator: '>=' | '<', date: string): QueryFilter =>
     collection === 'metrics'
       ? { field: 'recordedAt', operator, value: getWallClockMs(date) }

@@ -129,15 +129,22 @@ describe('the first sync', () => {
     jest.useFakeTimers({ now: NOW_MS });
     const server = new MemoryServer(data, [user]);
     const backend = server.createBackend(user.id);
-    const fetchFromServer = backend.fetch;
+    const downloadFromServer = backend.download;
     const isDecemberQuery = (query: BackendQuery) => JSON.stringify(query).includes('">=","value":"2026-12-01"');
-    const fetch = jest
-      .spyOn(backend, 'fetch')
-      .mockImplementation((query) => (isDecemberQuery(query) ? Promise.reject(new Error()) : fetchFromServer(query)));
+    const download = jest
+      .spyOn(backend, 'download')
+      .mockImplementation((query) =>
+        isDecemberQuery(query) ? Promise.reject(new Error()) : downloadFromServer(query),
+      );
     const client = await createTestClient({ data: null, backend });
     await client.startSession({ customToken: 'token', user, documents: { households, memberships } });
     await advanceTime();
-    return { client, server, fetch, allowHistory: () => fetch.mockClear().mockImplementation(fetchFromServer) };
+    return {
+      client,
+      server,
+      download,
+      allowHistory: () => download.mockClear().mockImplementation(downloadFromServer),
+    };
   }
 
   it('completes Today before the older history', async () => {
@@ -150,7 +157,7 @@ describe('the first sync', () => {
   });
 
   it('resumes the history after a restart without reading a month twice', async () => {
-    const { client, fetch, allowHistory } = await signInWithFailingHistory();
+    const { client, download, allowHistory } = await signInWithFailingHistory();
     allowHistory();
 
     const restartedClient = await restartTestClient(client);
@@ -161,7 +168,7 @@ describe('the first sync', () => {
     expect(restartedClient.store.getState().isHistoryComplete).toBe(true);
     expect(Object.values(doseEntriesByDate).flat()).toHaveLength(doseLogs.length + doseConflicts.length);
     expect(Object.values(metricsByMonth).flat()).toHaveLength(metrics.length);
-    expect(JSON.stringify(fetch.mock.calls)).not.toContain('2027-02');
+    expect(JSON.stringify(download.mock.calls)).not.toContain('2027-02');
   });
 
   it('leaves a relaunch with 10 document reads', async () => {

@@ -124,7 +124,7 @@ export class Downloader {
       await Promise.all(
         HISTORY_COLLECTIONS.map(async (collection) => {
           const query = createMonthQuery(collection, serverCopy.data.household.id, month, includesLaterMonths);
-          await serverCopy.receive(parseDocuments({ [collection]: await backend.fetch(query) }));
+          await serverCopy.receive(parseDocuments({ [collection]: await backend.download(query) }));
         }),
       );
       await serverCopy.updateSyncState((state) => completeMonth(state, month));
