@@ -42,7 +42,7 @@ function drawLogs(slot: DoseSlot, userIds: string[], nowMs: number, random: Rand
   ];
 }
 
-function drawSlots(medication: Medication, date: LocalDate, timeZone: string, random: Random): DoseSlot[] {
+function drawSlots(medication: Medication, date: LocalDate, timeZone: string, random: Random): readonly DoseSlot[] {
   const isAsNeeded = getCurrentSchedule(medication).repeat === 'asNeeded';
   if (!isAsNeeded) return listSlots(medication, date, timeZone);
   if (!random.isDrawn(PERCENT_CHANCES.asNeeded)) return [];

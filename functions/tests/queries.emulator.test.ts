@@ -2,7 +2,7 @@ import { createLogChange, createTestHousehold } from '../../dev/testing/emulator
 import { getReference } from '../src/database/collections';
 import { buildQuery, fetchDocumentsAtRevision } from '../src/database/queries';
 
-async function fetchRevisionTime(householdId) {
+async function fetchRevisionTime(householdId: string) {
   return { revisionTime: (await getReference('revisions', householdId).get()).updateTime };
 }
 
