@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { DoseAction, DoseReport } from '../../../domain/doses/doseEntry';
 import { formatUnit } from '../../../domain/format';
 import { DateField, PICKER_FIELD_MIN_WIDTH, TimeField } from '../../components';
+import { createResolver } from '../../forms/createResolver';
 import { useClient, useFormatter, useHistoryWindow } from '../../hooks';
 import {
   Button,
@@ -44,7 +44,7 @@ export function DoseFormSheet(props: DoseFormSheetProps): ReactElement {
   const { startDate, endDate } = useHistoryWindow();
   const { control, handleSubmit, formState, clearErrors } = useForm({
     defaultValues: getDoseFormValues(initialReport, formatter),
-    resolver: zodResolver(createDoseFormSchema(initialReport, formatter, () => clock.getNowMs())),
+    resolver: createResolver(createDoseFormSchema(initialReport, formatter, () => clock.getNowMs())),
   });
   const action = useWatch({ control, name: 'action' });
   const allowLeave = useDiscardGuard(formState.isDirty);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import type { Metric, MetricFields, MetricType, MetricUnit } from '../../../doma
 import { describeMetric, METRIC_LABELS } from '../../../domain/metrics/metricText';
 import { getPreferredUnit } from '../../../domain/metrics/units';
 import type { Pet } from '../../../domain/pet';
+import { createResolver } from '../../forms/createResolver';
 import { useAction, useClient, useFormatter } from '../../hooks';
 import { useCloseSheet, useConfirm, useDiscardGuard, useToast } from '../../primitives';
 import { usePetMetrics } from './usePetMetrics';
@@ -50,7 +50,8 @@ export function useMetricForm(pet: Pet, type: MetricType, storedMetric: Metric |
   });
   const { control, handleSubmit, setValue, resetField, formState } = useForm<MetricFormValues, unknown, MetricFields>({
     defaultValues,
-    resolver: (...args) => zodResolver(createMetricFormSchema({ type, formatter, nowMs: clock.getNowMs() }))(...args),
+    resolver: (...args) =>
+      createResolver(createMetricFormSchema({ type, formatter, nowMs: clock.getNowMs() }))(...args),
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Cat from 'lucide-react-native/icons/cat';
 import Dog from 'lucide-react-native/icons/dog';
@@ -13,6 +12,7 @@ import { getChangedFields } from '../../../domain/medications/medicationPatch';
 import type { Pet, PetFields } from '../../../domain/pet';
 import { SPECIES_LABELS } from '../../../domain/petText';
 import { DateField, OfflineEditBanner } from '../../components';
+import { createResolver } from '../../forms/createResolver';
 import { useAction, useCanEdit, useClient, useFormatter, useHouseholdData, useToday } from '../../hooks';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
 import {
@@ -75,7 +75,7 @@ function PetEditor({ pet }: { pet: Pet | null }): ReactElement {
   const [colorIndex] = useState(pet?.colorIndex ?? Object.keys(data.pets).length);
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(createPetFormSchema(today)),
+    resolver: createResolver(createPetFormSchema(today)),
   });
   const [species, weightUnit, photoUri] = useWatch({ control, name: ['species', 'weightUnit', 'photoUri'] });
   const allowLeave = useDiscardGuard(formState.isDirty);

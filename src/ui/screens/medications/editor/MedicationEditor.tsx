@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import {
 import type { Medication } from '../../../../domain/medications/medication';
 import type { Pet } from '../../../../domain/pet';
 import { OfflineBanner, PetAvatar } from '../../../components';
+import { createResolver } from '../../../forms/createResolver';
 import { useAction, useAppState, useCanEdit, useFormatter, useToday } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/routes';
 import { Button, Card, Screen, Section, useDiscardGuard, useToast } from '../../../primitives';
@@ -56,7 +56,7 @@ export function MedicationEditor({ pet, medication }: { pet: Pet; medication: Me
   );
   const form = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(createMedicationFormSchema(decimalSeparator)),
+    resolver: createResolver(createMedicationFormSchema(decimalSeparator)),
     shouldFocusError: false,
   });
   const allowLeave = useDiscardGuard(form.formState.isDirty);
