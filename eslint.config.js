@@ -5,6 +5,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**/*.{spec,screens}.ts'];
 const PRODUCTION_FILES = ['index.ts', 'src/**/*.{ts,tsx}', 'functions/src/**/*.ts'];
 const LOCAL_TIME_METHODS =
   '^((get|set)(FullYear|Month|Date|Day|Hours|Minutes|Seconds)|getTimezoneOffset|toLocale(Date|Time)String|to(Date|Time)String)$';
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/Text$/]';
 
 const DAYJS_IMPORTS = { group: ['dayjs', 'dayjs/*'], message: 'Use src/domain/time.ts.' };
 const PACKAGE_INDEX_IMPORTS = {
@@ -78,6 +79,10 @@ module.exports = defineConfig([
         {
           selector: `CallExpression > MemberExpression.callee[property.name=/${LOCAL_TIME_METHODS}/]`,
           message: 'Hermes caches the time zone of Date. Use src/domain/time.ts with an explicit timeZone.',
+        },
+        {
+          selector: `${NON_TEXT_ELEMENT} > JSXText[value=/\\S/], ${NON_TEXT_ELEMENT} > JSXExpressionContainer > Literal`,
+          message: 'React Native cannot render a string outside Text, although a browser can.',
         },
       ],
     },
