@@ -39,17 +39,17 @@ const SIGNED_IN_ONLY = { ...MEMBERS_ONLY, nonMember: 'accepted', removed: 'accep
 
 /** Returns a household, and a function that runs an operation as each role in turn, the owner last. */
 async function createRoles() {
-  const home = await createTestHousehold({ members: [{}, {}, { canEdit: true }, {}, {}] });
-  const { householdId } = home;
+  const household = await createTestHousehold({ members: [{}, {}, { canEdit: true }, {}, {}] });
+  const { householdId } = household;
   const callers = {
     signedOut: createCaller(),
     nonMember: (await createTestHousehold({ members: [{}] })).owner,
-    removed: await home.signInMember(3),
-    member: await home.signInMember(1),
-    editor: await home.signInMember(2),
-    owner: home.owner,
+    removed: await household.signInMember(3),
+    member: await household.signInMember(1),
+    editor: await household.signInMember(2),
+    owner: household.owner,
   };
-  await home.owner.call('removeMember', { householdId, userId: callers.removed.userId });
+  await household.owner.call('removeMember', { householdId, userId: callers.removed.userId });
 
   async function runAsEachRole(operation: (caller: Caller) => Promise<unknown>) {
     const outcomes: Record<string, string> = {};
@@ -63,7 +63,7 @@ async function createRoles() {
       const { results } = await caller.call('applyChanges', { householdId, changes: [createChange(buildDraft())] });
       if (results[0]?.status === 'refused') throw new Error(results[0].reason);
     });
-  return { home, callAsEachRole, submitAsEachRole };
+  return { household, callAsEachRole, submitAsEachRole };
 }
 
 describe('roles', () => {
@@ -73,18 +73,18 @@ describe('roles', () => {
   });
 
   it('lets every member call logDose', async () => {
-    expect(await roles.callAsEachRole('logDose', createLogChange(roles.home.getDose()))).toEqual(MEMBERS_ONLY);
+    expect(await roles.callAsEachRole('logDose', createLogChange(roles.household.getDose()))).toEqual(MEMBERS_ONLY);
   });
 
   it('lets every member record a metric', async () => {
-    expect(await roles.submitAsEachRole(() => buildMetricDraft(roles.home.petId))).toEqual(MEMBERS_ONLY);
+    expect(await roles.submitAsEachRole(() => buildMetricDraft(roles.household.petId))).toEqual(MEMBERS_ONLY);
   });
 
   it('lets only the owner and editors change pets and medications', async () => {
     const expectedOutcomes = { ...MEMBERS_ONLY, member: 'notEditor' };
 
     expect(await roles.submitAsEachRole(buildPetDraft)).toEqual(expectedOutcomes);
-    expect(await roles.submitAsEachRole(() => buildMedicationDraft(roles.home.petId))).toEqual(expectedOutcomes);
+    expect(await roles.submitAsEachRole(() => buildMedicationDraft(roles.household.petId))).toEqual(expectedOutcomes);
   });
 
   it('lets only the owner pin the time zone', async () => {
@@ -95,13 +95,13 @@ describe('roles', () => {
 
   it('lets only the owner create and revoke invites', async () => {
     expect(await roles.callAsEachRole('createInvite')).toEqual(OWNER_ONLY);
-    expect(await roles.callAsEachRole('revokeInvite', { code: await createInviteCode(roles.home) })).toEqual(
+    expect(await roles.callAsEachRole('revokeInvite', { code: await createInviteCode(roles.household) })).toEqual(
       OWNER_ONLY,
     );
   });
 
   it('lets only the owner grant editing and remove a member', async () => {
-    const userId = getSeedUserId(roles.home.householdId, OTHER_MEMBER_INDEX);
+    const userId = getSeedUserId(roles.household.householdId, OTHER_MEMBER_INDEX);
 
     expect(await roles.callAsEachRole('setMemberCanEdit', { userId, canEdit: true })).toEqual(OWNER_ONLY);
     expect(await roles.callAsEachRole('removeMember', { userId })).toEqual(OWNER_ONLY);
@@ -128,9 +128,9 @@ describe('roles', () => {
   });
 
   it('lets only a signed-in non-member join', async () => {
-    const { home, callAsEachRole } = await createRoles();
+    const { household, callAsEachRole } = await createRoles();
 
-    expect(await callAsEachRole('joinHousehold', { inviteCode: await createInviteCode(home) })).toEqual({
+    expect(await callAsEachRole('joinHousehold', { inviteCode: await createInviteCode(household) })).toEqual({
       signedOut: 'UNAUTHENTICATED',
       nonMember: 'accepted',
       removed: 'inviteUsed',
@@ -147,19 +147,19 @@ describe('roles', () => {
   });
 
   it('lets every signed-in user delete their own account, and no other', async () => {
-    const { home, callAsEachRole } = await createRoles();
-    const userId = getSeedUserId(home.householdId, OTHER_MEMBER_INDEX);
+    const { household, callAsEachRole } = await createRoles();
+    const userId = getSeedUserId(household.householdId, OTHER_MEMBER_INDEX);
 
     expect(await callAsEachRole('deleteAccount', { userId })).toEqual(SIGNED_IN_ONLY);
-    expect(await listStored('memberships', home.householdId)).toMatchObject([{ userId, role: 'owner' }]);
+    expect(await listStored('memberships', household.householdId)).toMatchObject([{ userId, role: 'owner' }]);
   });
 });
 
 describe("another household's ids", () => {
-  let home: TestHousehold;
+  let household: TestHousehold;
   let other: TestHousehold;
   beforeAll(async () => {
-    home = await createTestHousehold({ pets: [{ medications: [{}], metrics: [{}] }] });
+    household = await createTestHousehold({ pets: [{ medications: [{}], metrics: [{}] }] });
     other = await createTestHousehold({ pets: [{ medications: [{}], metrics: [{}] }] });
   });
 
@@ -169,31 +169,31 @@ describe("another household's ids", () => {
     const { date, doseTimeId } = other.getDose();
     const { effectiveFrom } = buildMedicationDraft(petId);
     const fetchRevisions = () =>
-      Promise.all([home, other].map(({ householdId }) => fetchStored('revisions', householdId)));
+      Promise.all([household, other].map(({ householdId }) => fetchStored('revisions', householdId)));
     const revisionsBefore = await fetchRevisions();
     const monthMove = createChange({
       type: 'updateMetric',
-      petId: home.petId,
-      metricId: `${home.petId}-metric-1`,
+      petId: household.petId,
+      metricId: `${household.petId}-metric-1`,
       fields: buildMetricFields(Date.now() - 40 * DAY_MS),
     });
 
-    const outcomes = await home.owner.submit(
+    const outcomes = await household.owner.submit(
       createLogChange(other.getDose()),
-      createLogChange({ ...home.getDose(), slotId: other.getDose().slotId }),
+      createLogChange({ ...household.getDose(), slotId: other.getDose().slotId }),
       { type: 'undoDose', logId: 'log-1', medicationId, date, doseTimeId },
       buildPetDraft(petId),
       { type: 'updatePet', petId, fields: { name: 'Rex' } },
       { type: 'setPetCondition', petId, condition: 'diabetes', isEnabled: true },
       { type: 'deletePet', petId },
       buildMedicationDraft(petId),
-      buildMedicationDraft(home.petId, medicationId),
+      buildMedicationDraft(household.petId, medicationId),
       { type: 'updateMedication', medicationId, fields: { name: 'Other' }, schedule: {}, effectiveFrom },
       { type: 'refillMedication', medicationId, quantity: 1 },
       { type: 'deleteMedication', medicationId },
       buildMetricDraft(petId),
-      buildMetricDraft(home.petId, metricId),
-      { type: 'deleteMetric', petId: home.petId, metricId },
+      buildMetricDraft(household.petId, metricId),
+      { type: 'deleteMetric', petId: household.petId, metricId },
       { ...monthMove, changeId: metricId },
     );
 
@@ -205,22 +205,22 @@ describe("another household's ids", () => {
     const change = createLogChange(other.getDose());
     await other.owner.submit(change);
 
-    const response = await home.owner.call('logDose', { ...change, householdId: home.householdId });
+    const response = await household.owner.call('logDose', { ...change, householdId: household.householdId });
 
     expect(response.results.map(describeResult)).toEqual(['invalidRequest']);
     expect(response.documents).toEqual({});
   });
 
   it("refuses to manage another household's member or invite", async () => {
-    const request = { householdId: home.householdId, userId: getSeedUserId(other.householdId, 1), canEdit: true };
+    const request = { householdId: household.householdId, userId: getSeedUserId(other.householdId, 1), canEdit: true };
     const code = await createInviteCode(other);
 
-    await expect(home.owner.call('removeMember', request)).rejects.toThrow('memberNotFound');
-    await expect(home.owner.call('setMemberCanEdit', request)).rejects.toThrow('memberNotFound');
-    await expect(home.owner.call('revokeInvite', { ...request, code })).rejects.toThrow('inviteUnknown');
+    await expect(household.owner.call('removeMember', request)).rejects.toThrow('memberNotFound');
+    await expect(household.owner.call('setMemberCanEdit', request)).rejects.toThrow('memberNotFound');
+    await expect(household.owner.call('revokeInvite', { ...request, code })).rejects.toThrow('inviteUnknown');
   });
 
   it('refuses an unknown household like one that the caller is not in', async () => {
-    await expect(home.owner.call('createInvite', { householdId: randomUUID() })).rejects.toThrow('notMember');
+    await expect(household.owner.call('createInvite', { householdId: randomUUID() })).rejects.toThrow('notMember');
   });
 });

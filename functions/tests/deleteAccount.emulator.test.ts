@@ -53,19 +53,19 @@ it('leaves nothing that identifies a member, in their current, former or own hou
   const current = await createTestHousehold({ members: [{}] });
   const user = own.owner;
   const { deviceId, values } = await addIdentity(user);
-  for (const home of [former, current]) {
-    await user.call('joinHousehold', { inviteCode: await createInviteCode(home) });
-    await home.owner.submit(createLogChange(home.getDose(1)));
+  for (const household of [former, current]) {
+    await user.call('joinHousehold', { inviteCode: await createInviteCode(household) });
+    await household.owner.submit(createLogChange(household.getDose(1)));
     const changes = [
-      createLogChange(home.getDose(1)),
-      createLogChange(home.getDose(2)),
-      createChange(buildMetricDraft(home.petId)),
+      createLogChange(household.getDose(1)),
+      createLogChange(household.getDose(2)),
+      createChange(buildMetricDraft(household.petId)),
     ];
     await user.call('applyChanges', {
-      householdId: home.householdId,
+      householdId: household.householdId,
       changes: changes.map((change) => ({ ...change, deviceId })),
     });
-    await home.owner.submit(createLogChange(home.getDose(2)));
+    await household.owner.submit(createLogChange(household.getDose(2)));
   }
   const logBefore = await fetchStored('doseLogs', current.getDose(2).slotId);
   const collectionsBefore = new Set((await findOccurrences(...values)).map((path) => path.split('/')[0]));
@@ -83,12 +83,12 @@ it('leaves nothing that identifies a member, in their current, former or own hou
 });
 
 it('passes ownership to the earliest-joined current member', async () => {
-  const home = await createTestHousehold({
+  const household = await createTestHousehold({
     members: [{}, { joinedAt: 3 }, { joinedAt: 1, deletedAt: 2 }, { joinedAt: 2 }],
   });
-  const { householdId, owner } = home;
-  const successor = await home.signInMember(3);
-  const inviteCode = await createInviteCode(home);
+  const { householdId, owner } = household;
+  const successor = await household.signInMember(3);
+  const inviteCode = await createInviteCode(household);
   const { values } = await addIdentity(owner);
 
   await owner.call('deleteAccount', {});

@@ -25,18 +25,18 @@ describe('invites', () => {
     ['free', [{}]],
     ['pro', [{}, {}]],
   ] as const)('are refused when a %s household has no seat left', async (tier, members) => {
-    const home = await createTestHousehold({ tier, members: [...members] });
+    const household = await createTestHousehold({ tier, members: [...members] });
 
-    await expect(createInviteCode(home)).rejects.toThrow('memberLimit');
+    await expect(createInviteCode(household)).rejects.toThrow('memberLimit');
   });
 
   it('have a distinct refusal when unknown, revoked, expired or used', async () => {
-    const home = await createSoloHousehold();
+    const household = await createSoloHousehold();
     const { owner: guest } = await createSoloHousehold();
-    const revokedCode = await createInviteCode(home);
-    const expiredCode = await createInviteCode(home);
-    const usedCode = await createInviteCode(home);
-    await home.owner.call('revokeInvite', { householdId: home.householdId, code: revokedCode });
+    const revokedCode = await createInviteCode(household);
+    const expiredCode = await createInviteCode(household);
+    const usedCode = await createInviteCode(household);
+    await household.owner.call('revokeInvite', { householdId: household.householdId, code: revokedCode });
     await getReference('invites', expiredCode).update({ expiresAt: Date.now() });
     await (await createSoloHousehold()).owner.call('joinHousehold', { inviteCode: usedCode });
     const join = (inviteCode: string) => getOutcome(guest.call('joinHousehold', { inviteCode }));
@@ -48,8 +48,11 @@ describe('invites', () => {
   });
 
   it('give the last seat to one of two simultaneous guests', async () => {
-    const home = await createTestHousehold({ tier: 'pro', members: [{}] });
-    const createGuest = async () => ({ ...(await createSoloHousehold()), inviteCode: await createInviteCode(home) });
+    const household = await createTestHousehold({ tier: 'pro', members: [{}] });
+    const createGuest = async () => ({
+      ...(await createSoloHousehold()),
+      inviteCode: await createInviteCode(household),
+    });
     const guests = [await createGuest(), await createGuest()];
 
     const outcomes = await Promise.all(
@@ -57,34 +60,34 @@ describe('invites', () => {
     );
 
     expect(outcomes.sort()).toEqual(['accepted', 'householdFull']);
-    expect(await listStored('memberships', home.householdId)).toHaveLength(2);
+    expect(await listStored('memberships', household.householdId)).toHaveLength(2);
   });
 });
 
 describe('joinHousehold', () => {
   it('accepts a code as typed, and answers a retry alike', async () => {
-    const home = await createSoloHousehold();
+    const household = await createSoloHousehold();
     const { owner: guest } = await createSoloHousehold();
-    const code = await createInviteCode(home);
+    const code = await createInviteCode(household);
     const request = { inviteCode: ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase() };
 
     const { user } = await guest.call('joinHousehold', request);
 
-    expect(user.householdId).toBe(home.householdId);
+    expect(user.householdId).toBe(household.householdId);
     expect((await guest.call('joinHousehold', request)).user).toEqual(user);
   });
 
   it("keeps the guest's own household closed to invites, and returns to it on leaving", async () => {
-    const home = await createSoloHousehold();
+    const household = await createSoloHousehold();
     const own = await createSoloHousehold();
     const ownCode = await createInviteCode(own);
 
-    await own.owner.call('joinHousehold', { inviteCode: await createInviteCode(home) });
+    await own.owner.call('joinHousehold', { inviteCode: await createInviteCode(household) });
 
     expect(await fetchStored('invites', ownCode)).toMatchObject({ deletedAt: expect.any(Number) });
     await expect(createInviteCode(own)).rejects.toThrow('notMember');
     await own.owner.call('updateProfile', { displayName: 'Kim' });
-    expect(await own.owner.call('leaveHousehold', { householdId: home.householdId })).toMatchObject({
+    expect(await own.owner.call('leaveHousehold', { householdId: household.householdId })).toMatchObject({
       user: { householdId: own.householdId, removedAt: null },
       documents: { households: [{ id: own.householdId }], memberships: [{ role: 'owner', displayName: 'Kim' }] },
     });
@@ -124,16 +127,16 @@ describe('removeMember', () => {
   });
 
   it('lets a removed editor rejoin only with a new invite, and without editing', async () => {
-    const home = await createSoloHousehold();
-    const { householdId, owner } = home;
+    const household = await createSoloHousehold();
+    const { householdId, owner } = household;
     const { owner: guest } = await createSoloHousehold();
-    const firstCode = await createInviteCode(home);
+    const firstCode = await createInviteCode(household);
     await guest.call('joinHousehold', { inviteCode: firstCode });
     await owner.call('setMemberCanEdit', { householdId, userId: guest.userId, canEdit: true });
     await owner.call('removeMember', { householdId, userId: guest.userId });
 
     await expect(guest.call('joinHousehold', { inviteCode: firstCode })).rejects.toThrow('inviteUsed');
-    const { user } = await guest.call('joinHousehold', { inviteCode: await createInviteCode(home) });
+    const { user } = await guest.call('joinHousehold', { inviteCode: await createInviteCode(household) });
 
     expect(user.removedAt).toBeNull();
     expect(await fetchStored('memberships', getMembershipId(householdId, guest.userId))).toMatchObject({

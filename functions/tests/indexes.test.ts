@@ -21,10 +21,10 @@ const QUERIES = [
     collections.map((collection) => ({ collection, fields })),
   ),
   ...[
-    ...CURSOR_COLLECTIONS.map((collection) => createChangesQuery(collection, 'home', 0)),
-    ...HISTORY_COLLECTIONS.map((collection) => createMonthQuery(collection, 'home', '2027-03', false)),
-    phoneQueries.createMembershipsQuery('home'),
-    phoneQueries.createLatestLogQuery('home'),
+    ...CURSOR_COLLECTIONS.map((collection) => createChangesQuery(collection, 'household-1', 0)),
+    ...HISTORY_COLLECTIONS.map((collection) => createMonthQuery(collection, 'household-1', '2027-03', false)),
+    phoneQueries.createMembershipsQuery('household-1'),
+    phoneQueries.createLatestLogQuery('household-1'),
   ].map((query) => ({ collection: query.collection, fields: getPhoneFields(query) })),
 ];
 

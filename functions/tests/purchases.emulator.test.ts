@@ -23,11 +23,11 @@ async function redeemReceipt({ owner, householdId }: TestHousehold, receipt: str
 
 describe('redeemPurchase', () => {
   it('writes the entitlement, and the household tier follows', async () => {
-    const home = await createFreeHousehold();
+    const household = await createFreeHousehold();
 
-    expect(await redeemReceipt(home, createReceipt())).toMatchObject({ tier: 'pro', tierExpiresAt: validUntil });
-    expect(await fetchStored('entitlements', home.householdId)).toEqual({
-      householdId: home.householdId,
+    expect(await redeemReceipt(household, createReceipt())).toMatchObject({ tier: 'pro', tierExpiresAt: validUntil });
+    expect(await fetchStored('entitlements', household.householdId)).toEqual({
+      householdId: household.householdId,
       tier: 'pro',
       source: 'fakeStore',
       validUntil,
@@ -39,10 +39,10 @@ describe('redeemPurchase', () => {
     ['an expired receipt', createReceipt({ validUntil: 1 }), 'receiptInvalid'],
     ['an oversized receipt', createReceipt({ purchaseId: 'x'.repeat(20_000) }), 'invalidRequest'],
   ])('changes nothing for %s', async (_, receipt, expectedReason) => {
-    const home = await createFreeHousehold();
+    const household = await createFreeHousehold();
 
-    await expect(redeemReceipt(home, receipt)).rejects.toThrow(expectedReason);
-    expect(await fetchStored('households', home.householdId)).toMatchObject({ tier: 'free' });
+    await expect(redeemReceipt(household, receipt)).rejects.toThrow(expectedReason);
+    expect(await fetchStored('households', household.householdId)).toMatchObject({ tier: 'free' });
   });
 
   it('binds a purchase and its renewals to one household, until that household is deleted', async () => {
@@ -58,12 +58,12 @@ describe('redeemPurchase', () => {
   });
 
   it('keeps a later plan when an earlier receipt is restored', async () => {
-    const home = await createFreeHousehold();
+    const household = await createFreeHousehold();
     const proReceipt = createReceipt();
-    await redeemReceipt(home, proReceipt);
-    await redeemReceipt(home, createReceipt({ tier: 'care' }));
+    await redeemReceipt(household, proReceipt);
+    await redeemReceipt(household, createReceipt({ tier: 'care' }));
 
-    expect(await redeemReceipt(home, proReceipt)).toMatchObject({ tier: 'care' });
+    expect(await redeemReceipt(household, proReceipt)).toMatchObject({ tier: 'care' });
   });
 
   it("refuses the fake's receipts in the production entry", async () => {

@@ -46,7 +46,7 @@ async function listAllowedRoles(operation: Operation) {
 
 function listChanges(collection: string): Operation {
   return (database) =>
-    database.collection(collection).where('householdId', '==', 'home').where('version', '>', 0).get();
+    database.collection(collection).where('householdId', '==', 'household').where('version', '>', 0).get();
 }
 
 beforeAll(async () => {
@@ -58,12 +58,12 @@ beforeAll(async () => {
   await environment.withSecurityRulesDisabled(async (context) => {
     const database = context.firestore();
     const batch = database.batch();
-    const fields = { householdId: 'home', version: 1, deletedAt: null };
-    for (const collection of ALL_COLLECTIONS) batch.set(database.doc(`${collection}/home`), fields);
+    const fields = { householdId: 'household', version: 1, deletedAt: null };
+    for (const collection of ALL_COLLECTIONS) batch.set(database.doc(`${collection}/household`), fields);
     for (const userId of ['owner', 'member', 'nonMember']) batch.set(database.doc(`users/${userId}`), { id: userId });
-    batch.set(database.doc('memberships/home_owner'), { ...fields, role: 'owner' });
-    batch.set(database.doc('memberships/home_member'), { ...fields, role: 'member', canEdit: true });
-    batch.set(database.doc('memberships/home_removed'), { ...fields, role: 'owner', deletedAt: 1 });
+    batch.set(database.doc('memberships/household_owner'), { ...fields, role: 'owner' });
+    batch.set(database.doc('memberships/household_member'), { ...fields, role: 'member', canEdit: true });
+    batch.set(database.doc('memberships/household_removed'), { ...fields, role: 'owner', deletedAt: 1 });
     batch.set(database.doc('memberships/other_nonMember'), { ...fields, householdId: 'other', role: 'owner' });
     await batch.commit();
   });
@@ -82,7 +82,7 @@ describe('reads', () => {
   it.each(['households', 'entitlements', ...HOUSEHOLD_COLLECTIONS])(
     'lets only current members get a document of %s',
     async (collection) => {
-      expect(await listAllowedRoles((database) => database.doc(`${collection}/home`).get())).toEqual([
+      expect(await listAllowedRoles((database) => database.doc(`${collection}/household`).get())).toEqual([
         'owner',
         'member',
       ]);
@@ -94,7 +94,7 @@ describe('reads', () => {
   });
 
   it('lets only the owner read invites', async () => {
-    expect(await listAllowedRoles((database) => database.doc('invites/home').get())).toEqual(['owner']);
+    expect(await listAllowedRoles((database) => database.doc('invites/household').get())).toEqual(['owner']);
     expect(await listAllowedRoles(listChanges('invites'))).toEqual(['owner']);
   });
 
@@ -104,7 +104,7 @@ describe('reads', () => {
   });
 
   it.each(SERVER_COLLECTIONS)('lets nobody read %s', async (collection) => {
-    expect(await listAllowedRoles((database) => database.doc(`${collection}/home`).get())).toEqual([]);
+    expect(await listAllowedRoles((database) => database.doc(`${collection}/household`).get())).toEqual([]);
   });
 
   it.each(['users', ...ALL_COLLECTIONS])('lets nobody list %s across households', async (collection) => {
@@ -113,16 +113,17 @@ describe('reads', () => {
 });
 
 describe('writes', () => {
-  it.each([...ALL_COLLECTIONS.map((collection) => `${collection}/home`), 'memberships/home_member', 'users/member'])(
-    'lets nobody create, update or delete %s',
-    async (path) => {
-      const fields = { householdId: 'home', tier: 'care', role: 'owner', canEdit: true };
+  it.each([
+    ...ALL_COLLECTIONS.map((collection) => `${collection}/household`),
+    'memberships/household_member',
+    'users/member',
+  ])('lets nobody create, update or delete %s', async (path) => {
+    const fields = { householdId: 'household', tier: 'care', role: 'owner', canEdit: true };
 
-      expect(await listAllowedRoles((database) => database.doc(`${path}-new`).set(fields))).toEqual([]);
-      expect(await listAllowedRoles((database) => database.doc(path).update(fields))).toEqual([]);
-      expect(await listAllowedRoles((database) => database.doc(path).delete())).toEqual([]);
-    },
-  );
+    expect(await listAllowedRoles((database) => database.doc(`${path}-new`).set(fields))).toEqual([]);
+    expect(await listAllowedRoles((database) => database.doc(path).update(fields))).toEqual([]);
+    expect(await listAllowedRoles((database) => database.doc(path).delete())).toEqual([]);
+  });
 });
 
 describe('devices', () => {

@@ -137,14 +137,14 @@ describe('verifyCode', () => {
   });
 
   it('keeps the code after a bad invite, and then joins without creating a household', async () => {
-    const home = await createTestHousehold({ tier: 'pro', members: [{}] });
-    const inviteCode = await createInviteCode(home);
+    const household = await createTestHousehold({ tier: 'pro', members: [{}] });
+    const inviteCode = await createInviteCode(household);
     const { verify } = await startSignIn();
     await expect(verify({ inviteCode: 'ZZZZ2222' })).rejects.toThrow('inviteUnknown');
 
     const { user, documents } = await verify({ inviteCode });
 
-    expect(user).toMatchObject({ householdId: home.householdId, ownedHouseholdId: null });
+    expect(user).toMatchObject({ householdId: household.householdId, ownedHouseholdId: null });
     expect(documents.households).toMatchObject([{ tier: 'pro' }]);
     expect(documents.memberships).toContainEqual(
       expect.objectContaining({ userId: user.id, role: 'member', canEdit: false }),
@@ -163,22 +163,22 @@ describe('verifyCode', () => {
   });
 
   it('moves a user whose household is empty to the inviting one', async () => {
-    const home = await createTestHousehold();
+    const household = await createTestHousehold();
     const { owner } = await createTestHousehold({ members: [{}], pets: [] });
     const { verify } = await startSignIn(owner.email);
 
-    const { user } = await verify({ inviteCode: await createInviteCode(home) });
+    const { user } = await verify({ inviteCode: await createInviteCode(household) });
 
-    expect(user.householdId).toBe(home.householdId);
+    expect(user.householdId).toBe(household.householdId);
   });
 
   it("signs in a member who presents their own household's invite, and leaves it unused", async () => {
-    const home = await createTestHousehold();
-    const inviteCode = await createInviteCode(home);
+    const household = await createTestHousehold();
+    const inviteCode = await createInviteCode(household);
 
-    const { user } = await (await startSignIn(home.owner.email)).verify({ inviteCode });
+    const { user } = await (await startSignIn(household.owner.email)).verify({ inviteCode });
 
-    expect(user.id).toBe(home.owner.userId);
+    expect(user.id).toBe(household.owner.userId);
     expect(await fetchStored('invites', inviteCode)).toMatchObject({ usedBy: null });
   });
 });

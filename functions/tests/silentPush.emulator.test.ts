@@ -13,8 +13,8 @@ const { relayUrl } = getStackAddresses();
 
 describe('silent pushes', () => {
   it('follow a log, a correction, an undo and a schedule change, to current members only', async () => {
-    const home = await createTestHousehold({ members: [{}, {}, { deletedAt: 1 }] });
-    const { householdId, owner, medicationId, petId, getDose } = home;
+    const household = await createTestHousehold({ members: [{}, {}, { deletedAt: 1 }] });
+    const { householdId, owner, medicationId, petId, getDose } = household;
     const log = createLogChange(getDose());
     const drafts = [
       log,

@@ -122,7 +122,7 @@ function createWindowEndNotice(fireAtMs: number): ScheduledNotification {
 
 /**
  * Computes the notifications that should exist at `nowMs`: the nearest that fit `pendingLimit`, at most 14 days ahead.
- * When any is left out, a final notice takes the place of the first of them and asks the user to open the app.
+ * When any is left out, a final notice replaces the first of them and asks the user to open the app.
  */
 export function getReminderSchedule(input: ReminderScheduleInput): ReminderSchedule {
   const { nowMs } = input;
