@@ -35,7 +35,11 @@ export function ListRow(props: ListRowProps): ReactElement {
       {leading ?? (icon && !isTextLarge && <IconBadge icon={icon} tone={tone} />)}
       <Stack flex gap="none">
         <View style={styles.titleLine}>
-          <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+          <Text
+            variant="bodyStrong"
+            color={tone === 'danger' ? 'danger' : 'text'}
+            fullWidth={isTextLarge && !leading && !trailing && !onPress}
+          >
             {title}
           </Text>
           {!!value && (

@@ -4,16 +4,13 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, sizes, spacing, type Spacing } from '../theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, sizes, spacing, type Spacing } from '../theme';
 import { BodyScrollContext } from './bodyScroll';
 import { BodyScrollView } from './BodyScrollView';
 import { IconButton } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
-
-/** The header does not scroll, so a larger title would leave little room above the keyboard. */
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface LayoutProps {
   /** Stays under the body and above the keyboard. */
@@ -79,15 +76,14 @@ export function Screen({ title, subtitle, headerRight, onBack, ...props }: Scree
   const [isScrolled, setIsScrolled] = useState(false);
   const header = title !== undefined && (
     <View style={[styles.headerFrame, isScrolled && styles.scrolledHeaderFrame]}>
-      {' '}
       <Row gap="xs" style={styles.header}>
         <IconButton icon={ChevronLeft} aria-label="Back" onPress={onBack ?? navigation.goBack} />
         <Stack flex gap="none">
-          <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="subheading" role="heading" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="secondary" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            <Text variant="secondary" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {subtitle}
             </Text>
           )}

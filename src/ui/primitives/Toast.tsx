@@ -13,7 +13,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { createStyles, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { announceMessage } from './announcements';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -82,7 +82,9 @@ export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }): Reac
     <View style={[styles.outlet, { bottom: bottomInset + spacing.md }]}>
       <MountAnimation key={message} animation="slide" role="status" style={styles.toast}>
         <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
-        <Text style={styles.message}>{message}</Text>
+        <Text maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.message}>
+          {message}
+        </Text>
         {action && (
           <Button
             variant="link"

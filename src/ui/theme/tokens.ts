@@ -12,6 +12,9 @@ export type IconSize = keyof typeof iconSizes;
 
 export const motion = { pressScale: 0.97, pressDurationMs: 120, fadeDurationMs: 300 } as const;
 
+/** The limit for text that does not scroll, such as a header or toast, which would otherwise cover the content. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
 export const typography = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '800', letterSpacing: -0.5, fontVariant: ['tabular-nums'] },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.4 },

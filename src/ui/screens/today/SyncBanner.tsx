@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { formatCount } from '../../../domain/format';
 import { useAppState } from '../../hooks';
 import { Icon, Row, Stack, Text, useAnnouncement } from '../../primitives';
+import { MAX_FIXED_FONT_SCALE } from '../../theme';
 
 /** A change that syncs within this time shows no banner, which would otherwise flash on every tap. */
 const SYNC_GRACE_MS = 1500;
@@ -36,14 +37,22 @@ export function SyncBanner(): ReactElement {
       <Icon icon={isOffline ? CloudOff : CloudUpload} color={isOffline ? 'warning' : 'accent'} />
       <Stack flex gap="none">
         <Row gap="none" justify="space-between" wrap>
-          {isOffline && <Text variant="secondaryStrong">{OFFLINE_TEXT}</Text>}
+          {isOffline && (
+            <Text maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} variant="secondaryStrong">
+              {OFFLINE_TEXT}
+            </Text>
+          )}
           {changeCount > 0 && (
-            <Text variant="secondaryStrong" color={isOffline ? 'warning' : 'text'}>
+            <Text
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              variant="secondaryStrong"
+              color={isOffline ? 'warning' : 'text'}
+            >
               {`${formatCount(changeCount, 'change')} waiting`}
             </Text>
           )}
         </Row>
-        <Text variant="secondary">
+        <Text maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} variant="secondary">
           {isOffline ? "Doses that others log won't show yet." : 'Saved on this phone, and being sent.'}
         </Text>
       </Stack>
