@@ -60,7 +60,7 @@ export function useLogDose(onBeforeLog?: () => void): LogDose {
 
       const nowMs = client.dependencies.clock.getNowMs();
       const question = action === 'given' && getEarlyQuestion(slot, { data, medication, nowMs, formatter });
-      if (question && !(await confirm({ ...question, confirmLabel: 'Give now' }))) return false;
+      if (question && !(await confirm({ ...question, confirmLabel: 'Give now', destructive: true }))) return false;
 
       onBeforeLog?.();
       const result = await client.logDose(slot, action, options);
