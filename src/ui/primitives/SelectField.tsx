@@ -39,7 +39,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
   if (Platform.OS !== 'ios') {
     return (
       <Field {...fieldProps}>
-        <View>
+        <View style={styles.container}>
           {picker}
           {/* The picker takes the touches under an opaque cover. TalkBack would skip a picker with opacity 0. */}
           <View aria-hidden style={[inputStyles.frame, styles.cover, !!props.error && inputStyles.invalid]}>
@@ -72,6 +72,7 @@ export function SelectField<Value extends string | number>(props: SelectFieldPro
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  container: { borderRadius: radii.control, overflow: 'hidden' },
   inlinePicker: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.card },
   cover: { pointerEvents: 'none' },
   wheelItem: { color: colors.text },
