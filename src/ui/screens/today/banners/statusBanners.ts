@@ -6,7 +6,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 
 import { getSupply } from '../../../../domain/doses/supply';
-import { getPlanUsage, listActiveMedications } from '../../../../domain/householdData';
+import { getPlanUsage, hasScheduledMedication, listActiveMedications } from '../../../../domain/householdData';
 import { getCurrentSchedule, type Medication } from '../../../../domain/medications/medication';
 import { isLowStock } from '../../../../domain/medications/stock';
 import { describeSupply, formatStock } from '../../../../domain/medications/supplyText';
@@ -38,10 +38,9 @@ export function getSessionBanner({ isSessionExpired, navigation }: BannerContext
 }
 
 export function getPermissionBanner(context: BannerContext): TodayBanner | null {
-  const { notificationPermission, navigation } = context;
+  const { data, nowMs, formatter, notificationPermission, navigation } = context;
   if (notificationPermission === 'granted') return null;
-  if (listCurrentMedications(context).every((medication) => getCurrentSchedule(medication).repeat === 'asNeeded'))
-    return null;
+  if (!hasScheduledMedication(data, getLocalDate(nowMs, formatter.timeZone))) return null;
 
   if (notificationPermission === 'denied') {
     return {
