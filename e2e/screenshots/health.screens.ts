@@ -76,7 +76,9 @@ test('health records of a year', async ({ openPhone }) => {
   await saveScreenshots(phone, 'health-seizure-timer');
   await pressButtons(phone, 'Stop timer');
   await saveScreenshots(phone, 'health-log-seizure');
-  await pressButtons(phone, 'Close', 'Discard', 'Back', 'Full history');
+  await pressButtons(phone, 'Close', 'Back');
+  await saveSection(phone, 'Open timer', 'health-seizure-unsaved');
+  await pressButtons(phone, 'Full history');
   await saveScreenshots(phone, 'health-history');
   await pressButtons(phone, 'Previous month');
   await phone.page

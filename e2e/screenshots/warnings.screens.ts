@@ -16,3 +16,15 @@ test('an edit that brings two doses close together', async ({ openPhone }) => {
   await phone.pickValue('00:00');
   await saveScreenshots(phone, 'medication-editor-short-gap');
 });
+
+test('an edit that leaves a long gap between two doses', async ({ openPhone }) => {
+  const { owner } = await createHousehold({
+    historyDays: 2,
+    pets: [{ medications: [{ schedule: { times: buildDoseTimes('00:00') } }] }],
+  });
+  const phone = await openPhone({ user: owner });
+  await openPet(phone, 'Miso');
+  await pressButtons(phone, 'Insulin', 'Edit medication', 'Time 1');
+  await phone.pickValue('23:00');
+  await saveScreenshots(phone, 'medication-editor-long-gap');
+});
