@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type Tone } from '../theme';
+import { spacing, useTheme, type Tone } from '../theme';
 import { Button, IconButton, type ButtonAction } from './Button';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
@@ -28,6 +28,7 @@ export interface BannerProps {
 
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, tone = 'accent', icon = Info, actions = [], onDismiss, children } = props;
+  const { tones } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isTextShort = title.length + (message?.length ?? 0) <= MAX_INLINE_TEXT_LENGTH;
   const flexBasis = actions.length === 1 && !onDismiss && isTextShort ? CONTENT_MIN_WIDTH * fontScale : '100%';
@@ -47,7 +48,12 @@ export function Banner(props: BannerProps): ReactElement {
         )}
       </Row>
       {actions.map((action) => (
-        <Button key={action.label} {...action} variant="secondary" style={styles.action} />
+        <Button
+          key={action.label}
+          {...action}
+          variant="secondary"
+          style={[styles.action, { borderColor: tones[tone].border }]}
+        />
       ))}
       {(actions.length > 0 || onDismiss) && <TouchBlocker />}
     </Card>

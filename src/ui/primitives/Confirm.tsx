@@ -2,11 +2,11 @@ import { createContext, useCallback, useContext, useRef, useState, type ReactEle
 import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing, useIsTextLarge } from '../theme';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { MountAnimation } from './MountAnimation';
-import { Stack } from './Stack';
+import { Divider, Stack } from './Stack';
 import { Text } from './Text';
 import { TouchBlocker } from './TouchBlocker';
 
@@ -60,6 +60,7 @@ export function useConfirm(): Confirm {
 function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean) => void }): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, onClose } = props;
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const cancel = (): void => onClose(false);
 
   // The backdrop ignores presses: the second half of a double tap would dismiss the question unread.
@@ -79,6 +80,7 @@ function ConfirmDialog(props: ConfirmOptions & { onClose: (isConfirmed: boolean)
           </Text>
           <Text color="textSubtle">{message}</Text>
         </ScrollView>
+        {isTextLarge && <Divider />}
         <Stack gap="sm" style={styles.actions}>
           <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onClose(true)} />
           <Button label={cancelLabel} variant="secondary" onPress={cancel} />
