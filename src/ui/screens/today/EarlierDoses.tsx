@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { listDosesOnDate, type Dose } from '../../../domain/doses/dose';
 import { getDoseAddress, type DoseAction } from '../../../domain/doses/doseEntry';
@@ -62,21 +61,15 @@ export function EarlierDoses({ date, onBackToToday }: EarlierDosesProps): ReactE
   const counts = countDoses(doses, nowMs);
   return (
     <>
-      <Card style={styles.card}>
-        <Row style={styles.summary}>
+      <Card>
+        <Row gap="lg">
           {counts.total > 0 && <DayProgress counts={counts} />}
           <Text variant="subheading">{describeCounts(counts)}</Text>
         </Row>
-        <Button {...backAction} variant="secondary" style={styles.action} />
+        <Button {...backAction} variant="secondary" />
       </Card>
       <DoseList title="Schedule" doses={doses.filter(({ isAsNeeded }) => !isAsNeeded)} onLog={logEarlierDose} />
       <DoseList title="As needed" doses={doses.filter(({ isAsNeeded }) => isAsNeeded)} onLog={logEarlierDose} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  summary: { flexGrow: 1000, maxWidth: '100%' },
-  action: { flexGrow: 1 },
-});
