@@ -3,6 +3,7 @@ import { createTypicalHousehold, saveScreenshots, test, TEST_DATE } from '../sup
 test('dev menu and the stand-ins of the preview', async ({ openPhone }) => {
   const { owner } = await createTypicalHousehold();
   const phone = await openPhone({ user: owner });
+  await phone.page.getByRole('heading', { name: 'Next dose' }).waitFor();
   const doneButton = phone.page.getByRole('button', { name: 'Done', exact: true });
 
   await phone.evaluate(

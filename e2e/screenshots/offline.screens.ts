@@ -63,6 +63,7 @@ test('offline on a small phone with large text', async ({ openPhone }) => {
   const phone = await openPhone({ user: owner, display: 'smallWithLargeText' });
   await phone.setOffline(true);
   await getDoseButton(phone, 'Given', 'Insulin for Miso at 7:00 AM').click();
+  await phone.page.getByText('Last given just now').waitFor();
   await saveScreenshots(phone, 'today-offline-large-text');
   await phone.openTab('Settings');
   await pressButtons(phone, 'Sign out');

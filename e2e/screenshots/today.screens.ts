@@ -27,6 +27,7 @@ test('a typical day', async ({ openPhone }) => {
   await page.getByRole('button', { name: /^Given, next dose/ }).click();
   await saveScreenshots(phone, 'today-offline');
   await phone.setOffline(false);
+  await waitForEmptyQueue(phone);
 
   await getDoseButton(phone, 'Given', 'Insulin for Miso at 7:00 PM').click();
   await saveScreenshots(phone, 'today-early-question');
@@ -47,6 +48,7 @@ test('a typical day', async ({ openPhone }) => {
   await saveScreenshots(phone, 'dose-as-needed');
   await page.getByRole('button', { name: 'Close' }).click();
 
+  await waitForEmptyQueue(phone);
   await page.getByRole('radio').nth(3).click();
   await saveScreenshots(phone, 'today-earlier-day');
 });
@@ -147,6 +149,7 @@ test('long names with large text on a small phone', async ({ openPhone }) => {
   const { owner } = await createHousehold({ members, pets: [{ name: LONG_PET_NAME, medications }] });
   const phone = await openPhone({ user: owner, display: 'smallWithLargeText' });
   await getDoseButton(phone, 'Given', LONG_MEDICATION_NAME).first().click();
+  await waitForEmptyQueue(phone);
   await getDoseButton(phone, 'Details', LONG_MEDICATION_NAME).first().click();
   await saveScreenshots(phone, 'dose-large-text');
   await phone.page.getByRole('button', { name: 'Edit' }).click();
