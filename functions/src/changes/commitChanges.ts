@@ -16,6 +16,7 @@ import {
   stampDocuments,
   writeRevision,
 } from '../database/documentSets';
+import { updateLatestLogs } from './latestLogs';
 import { type ChangeBatch, getMarkerId, listAddressedPaths, loadChangeData } from './loadChangeData';
 import { createSilentPush } from './silentPush';
 
@@ -62,7 +63,7 @@ export async function commitChanges(transaction: Transaction, batch: ChangeBatch
   const nowMs = Date.now();
   const purgeAt = Timestamp.fromMillis(nowMs + MARKER_LIFETIME_MS);
 
-  let { data, revision } = stored;
+  let { data, revision, latestLogs } = stored;
   let writes: DocumentSet = {};
   let documents = await fetchCurrentDocuments(householdId, stored.markers);
   const results = stored.markers.map(({ result }) => result);
@@ -77,6 +78,8 @@ export async function commitChanges(transaction: Transaction, batch: ChangeBatch
       revision += 1;
       data = mergeDocuments(data, changeWrites);
       writes = combineDocuments(writes, changeWrites);
+      latestLogs =
+        change.type === 'deletePet' ? [] : (changeWrites.doseLogs ?? []).reduce(updateLatestLogs, latestLogs);
       const push = createSilentPush(data, change, changeWrites, revision);
       if (push) pushes.push(push);
     }
@@ -90,6 +93,6 @@ export async function commitChanges(transaction: Transaction, batch: ChangeBatch
     documents = combineDocuments(documents, changeDocuments);
   }
 
-  if (revision > stored.revision) writeRevision(transaction, householdId, revision, writes);
+  if (revision > stored.revision) writeRevision(transaction, householdId, revision, writes, latestLogs);
   return { results, documents, pushes };
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
@@ -11,16 +12,16 @@ import {
   type HouseholdData,
   mergeDocuments,
 } from '../../../src/domain/householdData';
-import { getReference, type ProcessedChange, selectDocuments } from '../database/collections';
+import { getReference, type LatestLogs, type ProcessedChange, selectDocuments } from '../database/collections';
 import { collectDocuments, combineDocuments, filterByHousehold, listDocuments } from '../database/documentSets';
-import { buildQuery, fetchDocuments, fetchDocumentsAtRevision } from '../database/queries';
+import { buildQuery, fetchDocuments } from '../database/queries';
 import {
   authorizeMember,
   createNotMemberRefusal,
   fetchPlanUsageDocuments,
   readRevision,
-  type RevisionRead,
 } from '../households/lockHousehold';
+import { fetchLatestLogs, findLatestLogs, isFirstLog } from './latestLogs';
 
 /** The changes that a plan limit can refuse. They need every pet, medication and membership. */
 const PLAN_LIMITED_TYPES: ChangeType[] = ['createPet', 'createMedication', 'updateMedication', 'createMetric'];
@@ -34,6 +35,7 @@ export interface ChangeBatch {
 export interface ChangeData {
   data: HouseholdData;
   revision: number;
+  latestLogs: LatestLogs[];
   /** The markers of the changes that were processed before. */
   markers: ProcessedChange[];
   /** The paths of the addressed documents that belong to another household. */
@@ -45,37 +47,41 @@ export function getMarkerId(householdId: string, changeId: string): string {
 }
 
 /**
- * Returns the paths of the documents that `change` names, or may create under an id that the client chose. The id of a
- * dose entry starts with its medication's id, so the medication's path covers it.
+ * Returns the paths of the documents that `change` names, or may create under an id that the client chose. The id of any
+ * other dose entry starts with its medication's id, so the medication's path covers it.
  */
 export function listAddressedPaths(change: Change): string[] {
   return [
     ...('petId' in change ? [`pets/${change.petId}`] : []),
     ...('medicationId' in change ? [`medications/${change.medicationId}`] : []),
+    ...(change.type === 'logDose' ? [`doseLogs/${change.slotId}`] : []),
     ...('metricId' in change ? [`metrics/${change.metricId}`] : []),
     ...(change.type === 'updateMetric' ? [`metrics/${change.changeId}`] : []),
   ];
 }
 
-async function fetchDoseEntries(
-  { householdId, changes }: ChangeBatch,
-  revisionRead: Promise<RevisionRead>,
-): Promise<DocumentSet> {
+async function fetchDoseEntries(householdId: string, changes: Change[]): Promise<DocumentSet> {
   const filters = uniqBy(
     changes.filter(isDoseChange).map(({ medicationId, date }) => ({ householdId, medicationId, date })),
     ({ medicationId, date }) => `${medicationId}_${date}`,
   );
   if (filters.length === 0) return {};
   const [doseLogs, doseConflicts] = await Promise.all([
-    fetchDocumentsAtRevision(buildQuery('byDoseDate', 'doseLogs', ...filters), revisionRead),
-    fetchDocumentsAtRevision(buildQuery('byDoseDate', 'doseConflicts', ...filters), revisionRead),
+    fetchDocuments(buildQuery('byDoseDate', 'doseLogs', ...filters)),
+    fetchDocuments(buildQuery('byDoseDate', 'doseConflicts', ...filters)),
   ]);
   return { doseLogs, doseConflicts };
 }
 
 /** A deleted pet's documents exist until its cascade ends, and must not be changed meanwhile. */
-async function fetchDeletedPets({ medications = [], metrics = [] }: DocumentSet): Promise<DocumentSet> {
-  const references = uniq([...medications, ...metrics].map(({ petId }) => petId)).map((id) => getReference('pets', id));
+async function fetchDeletedPets(
+  { medications = [], metrics = [] }: DocumentSet,
+  latestLogs: LatestLogs[],
+): Promise<DocumentSet> {
+  const uncachedMedications = medications.filter(({ id }) => !findLatestLogs(latestLogs, id));
+  const references = uniq([...uncachedMedications, ...metrics].map(({ petId }) => petId)).map((id) =>
+    getReference('pets', id),
+  );
   if (references.length === 0) return {};
   const snapshots = await getFirestore().getAll(...references, { fieldMask: ['deletedAt'] });
   const deletedReferences = snapshots.filter((snapshot) => snapshot.get('deletedAt')).map(({ ref }) => ref);
@@ -91,32 +97,21 @@ async function fetchPlanLimitDocuments(householdId: string, changes: Change[]): 
   return { ...documents, memberships };
 }
 
-/** Authorizes the member, and adds the documents that the addressed ones lead to. */
-async function loadAuthorizedData(batch: ChangeBatch, revisionRead: Promise<RevisionRead>): Promise<ChangeData> {
-  const { householdId, userId, changes } = batch;
-  const { household, revision, snapshots } = await revisionRead;
-  if (!household) throw createNotMemberRefusal(householdId);
-
-  const addressedDocuments = collectDocuments(snapshots);
-  const ownDocuments = filterByHousehold(addressedDocuments, householdId);
-  authorizeMember(mergeDocuments(createHouseholdData(household), ownDocuments), userId);
-
-  const relatedDocuments = await Promise.all([
-    fetchPlanLimitDocuments(householdId, changes),
-    fetchDeletedPets(ownDocuments),
-  ]);
-  return {
-    // `ownDocuments` comes last, so that an addressed pet has its photo.
-    data: mergeDocuments(createHouseholdData(household), combineDocuments(...relatedDocuments, ownDocuments)),
-    revision,
-    markers: selectDocuments(snapshots, 'processedChanges'),
-    foreignPaths: listDocuments(addressedDocuments)
-      .filter(({ document }) => document.householdId !== householdId)
-      .map(({ path }) => path),
-  };
+async function fetchMissingLatestLogs(
+  { householdId, changes }: ChangeBatch,
+  latestLogs: LatestLogs[],
+): Promise<LatestLogs[]> {
+  const logChanges = changes.filter((change) => change.type === 'logDose');
+  const uncachedChanges = uniqBy(logChanges, ({ medicationId }) => medicationId).filter(
+    ({ medicationId }) => !findLatestLogs(latestLogs, medicationId),
+  );
+  return compact(await Promise.all(uncachedChanges.map((change) => fetchLatestLogs(householdId, change))));
 }
 
-/** Authorizes the member and loads what `changes` need. The dose queries run concurrently with the reads by id. */
+/**
+ * Authorizes the member and loads what `changes` need in two round trips: documents by id, then queries. The first log
+ * of a dose usually needs no query.
+ */
 export async function loadChangeData(transaction: Transaction, batch: ChangeBatch): Promise<ChangeData> {
   const { householdId, userId, changes } = batch;
   const paths = uniq([
@@ -125,10 +120,30 @@ export async function loadChangeData(transaction: Transaction, batch: ChangeBatc
     ...changes.flatMap(listAddressedPaths),
   ]);
   const references = paths.map((path) => getFirestore().doc(path));
-  const revisionRead = readRevision(transaction, householdId, references);
-  const [changeData, doseEntries] = await Promise.all([
-    loadAuthorizedData(batch, revisionRead),
-    fetchDoseEntries(batch, revisionRead),
+  const { household, revision, latestLogs, snapshots } = await readRevision(transaction, householdId, references);
+  if (!household) throw createNotMemberRefusal(householdId);
+
+  const addressedDocuments = collectDocuments(snapshots);
+  const ownDocuments = filterByHousehold(addressedDocuments, householdId);
+  authorizeMember(mergeDocuments(createHouseholdData(household), ownDocuments), userId);
+
+  const changesToQuery = changes.filter((change) => !isFirstLog(latestLogs, change));
+  const [missingLatestLogs, ...relatedDocuments] = await Promise.all([
+    fetchMissingLatestLogs(batch, latestLogs),
+    fetchPlanLimitDocuments(householdId, changes),
+    fetchDoseEntries(householdId, changesToQuery),
+    fetchDeletedPets(ownDocuments, latestLogs),
   ]);
-  return { ...changeData, data: mergeDocuments(changeData.data, doseEntries) };
+  // `ownDocuments` comes last, so that an addressed pet has its photo.
+  const data = mergeDocuments(createHouseholdData(household), combineDocuments(...relatedDocuments, ownDocuments));
+  return {
+    data,
+    revision,
+    // `data` lacks the medications of deleted pets.
+    latestLogs: [...latestLogs, ...missingLatestLogs.filter(({ medicationId }) => data.medications[medicationId])],
+    markers: selectDocuments(snapshots, 'processedChanges'),
+    foreignPaths: listDocuments(addressedDocuments)
+      .filter(({ document }) => document.householdId !== householdId)
+      .map(({ path }) => path),
+  };
 }

@@ -10,6 +10,7 @@ import {
 import type { ChangeResult } from '../../../src/domain/api';
 import type { Entitlement, User } from '../../../src/domain/household';
 import type { CollectionName, DocumentSet } from '../../../src/domain/householdData';
+import type { LocalDate } from '../../../src/domain/time';
 
 /** `purgeAt` has a TTL policy in `firestore.indexes.json`. */
 interface ExpiringDocument {
@@ -24,6 +25,20 @@ export interface ProcessedChange extends ExpiringDocument {
   documentPaths: string[];
 }
 
+/** A medication of a live pet has no log after `date`, and on `date` only those of `doseTimeIds`. */
+export interface LatestLogs {
+  medicationId: string;
+  date: LocalDate;
+  doseTimeIds: string[];
+}
+
+interface Revision {
+  /** The highest `version` of the household's documents. */
+  revision: number;
+  /** A cache that holds for this revision only. A writer that does not update it empties it or leaves it out. */
+  latestLogs?: LatestLogs[];
+}
+
 interface SignInCode extends ExpiringDocument {
   codeDigest: string;
   expiresAt: number;
@@ -34,8 +49,7 @@ interface SignInCode extends ExpiringDocument {
 export type StoredDocuments = { [Name in CollectionName]: NonNullable<DocumentSet[Name]>[number] } & {
   users: User;
   entitlements: Entitlement;
-  /** The highest `version` of the household's documents. */
-  revisions: { revision: number };
+  revisions: Revision;
   processedChanges: ProcessedChange;
   /** Binds a purchase to one household. */
   receipts: Omit<Entitlement, 'source'>;

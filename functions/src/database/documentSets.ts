@@ -3,7 +3,7 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { SyncedDocument } from '../../../src/domain/fields';
 import type { CollectionName, DocumentSet } from '../../../src/domain/householdData';
-import { getReference, selectDocuments } from './collections';
+import { getReference, type LatestLogs, selectDocuments } from './collections';
 
 const COLLECTION_NAMES: CollectionName[] = [
   'households',
@@ -56,9 +56,10 @@ export function writeRevision(
   householdId: string,
   revision: number,
   documents: DocumentSet,
+  latestLogs: LatestLogs[] = [],
 ): void {
   const revisionReference = getReference('revisions', householdId);
-  transaction.set(revisionReference, { revision });
+  transaction.set(revisionReference, { revision, latestLogs });
   for (const { path, document } of listDocuments(documents)) {
     transaction.set(revisionReference.firestore.doc(path), document);
   }

@@ -1,8 +1,15 @@
-import { Filter, type Query, type Timestamp } from 'firebase-admin/firestore';
+import { Filter, type Query } from 'firebase-admin/firestore';
 
 import { getCollection, type StoredCollectionName, type StoredDocuments } from './collections';
 
-/** Every query of the server: equality on all of `fields`. A test compares it with `firestore.indexes.json`. */
+interface QueryDefinition {
+  collections: readonly StoredCollectionName[];
+  fields: readonly string[];
+  /** This one of `fields` is compared with `>=`, and the others with `==`. */
+  lowerBoundField?: string;
+}
+
+/** Every query of the server. A test compares it with `firestore.indexes.json`. */
 export const QUERY_DEFINITIONS = {
   byHousehold: {
     collections: [
@@ -20,18 +27,19 @@ export const QUERY_DEFINITIONS = {
   },
   byPet: { collections: ['medications', 'doseLogs', 'doseConflicts', 'metrics'], fields: ['householdId', 'petId'] },
   byDoseDate: { collections: ['doseLogs', 'doseConflicts'], fields: ['householdId', 'medicationId', 'date'] },
+  fromDoseDate: { collections: ['doseLogs'], fields: ['householdId', 'medicationId', 'date'], lowerBoundField: 'date' },
   byAuthor: { collections: ['doseLogs', 'doseConflicts', 'metrics'], fields: ['householdId', 'byUserId'] },
   byStoredLogPet: { collections: ['processedChanges'], fields: ['householdId', 'result.storedLog.petId'] },
   byStoredLogAuthor: { collections: ['processedChanges'], fields: ['householdId', 'result.storedLog.byUserId'] },
   byUser: { collections: ['memberships'], fields: ['userId'] },
   byEmail: { collections: ['users'], fields: ['email'] },
-} as const satisfies Record<string, { collections: readonly StoredCollectionName[]; fields: readonly string[] }>;
+} as const satisfies Record<string, QueryDefinition>;
 
 type Definitions = typeof QUERY_DEFINITIONS;
 
 type FieldName<Name extends keyof Definitions> = Definitions[Name]['fields'][number];
 
-/** Matches the documents that equal any of `alternatives`. Firestore allows from 1 to 30 of them. */
+/** Matches the documents that satisfy any of `alternatives`. Firestore allows from 1 to 30 of them. */
 export function buildQuery<Name extends keyof Definitions, Collection extends Definitions[Name]['collections'][number]>(
   name: Name,
   collection: Collection,
@@ -40,8 +48,9 @@ export function buildQuery<Name extends keyof Definitions, Collection extends De
   // Firestore ignores an empty filter, so the query would match every household.
   if (alternatives.length === 0) throw new Error(`alternatives of query ${name} must not be empty`);
   const fields: readonly FieldName<Name>[] = QUERY_DEFINITIONS[name].fields;
+  const { lowerBoundField }: QueryDefinition = QUERY_DEFINITIONS[name];
   const filters = alternatives.map((values) =>
-    Filter.and(...fields.map((field) => Filter.where(field, '==', values[field]))),
+    Filter.and(...fields.map((field) => Filter.where(field, field === lowerBoundField ? '>=' : '==', values[field]))),
   );
   return getCollection(collection).where(Filter.or(...filters));
 }
@@ -52,17 +61,4 @@ export function buildQuery<Name extends keyof Definitions, Collection extends De
  */
 export async function fetchDocuments<Document>(query: Query<Document>): Promise<Document[]> {
   return (await query.get()).docs.map((snapshot) => snapshot.data());
-}
-
-/**
- * Like `fetchDocuments`, but starts while the transaction is still reading the revision. The query is repeated if it ran
- * before that revision was committed.
- */
-export async function fetchDocumentsAtRevision<Document>(
-  query: Query<Document>,
-  revisionRead: Promise<{ revisionTime: Timestamp | undefined }>,
-): Promise<Document[]> {
-  const [snapshot, { revisionTime }] = await Promise.all([query.get(), revisionRead]);
-  const isCurrent = revisionTime !== undefined && snapshot.readTime >= revisionTime;
-  return isCurrent ? snapshot.docs.map((document) => document.data()) : fetchDocuments(query);
 }

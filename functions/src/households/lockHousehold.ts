@@ -1,4 +1,4 @@
-import type { DocumentReference, DocumentSnapshot, Timestamp, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { Household, Membership } from '../../../src/domain/household';
 import {
@@ -9,7 +9,7 @@ import {
   mergeDocuments,
 } from '../../../src/domain/householdData';
 import { petSchema } from '../../../src/domain/pet';
-import { getReference, selectDocuments } from '../database/collections';
+import { getReference, type LatestLogs, selectDocuments } from '../database/collections';
 import { stampDocuments, writeRevision } from '../database/documentSets';
 import { buildQuery, fetchDocuments } from '../database/queries';
 import { createRefusal } from '../request';
@@ -25,12 +25,11 @@ export interface LockedHousehold {
   writeDocuments(documents: DocumentSet): DocumentSet;
 }
 
-export interface RevisionRead {
+interface RevisionRead {
   /** Undefined when no household has the id. */
   household: Household | undefined;
   revision: number;
-  /** The commit time of `revision`. Undefined when there is none. */
-  revisionTime: Timestamp | undefined;
+  latestLogs: LatestLogs[];
   /** The snapshots of `otherReferences`. */
   snapshots: DocumentSnapshot[];
 }
@@ -46,10 +45,11 @@ export async function readRevision(
     getReference('households', householdId),
   ];
   const snapshots = await transaction.getAll(...ownReferences, ...otherReferences);
+  const [{ revision = 0, latestLogs = [] } = {}] = selectDocuments(snapshots, 'revisions');
   return {
     household: selectDocuments(snapshots, 'households')[0],
-    revision: selectDocuments(snapshots, 'revisions')[0]?.revision ?? 0,
-    revisionTime: snapshots[0]?.updateTime,
+    revision,
+    latestLogs,
     snapshots: snapshots.slice(ownReferences.length),
   };
 }
