@@ -22,6 +22,7 @@ export function TodayDoses({ data, nowMs, isHeld, onBeforeLog }: TodayDosesProps
   const timeZone = useTimeZone();
   const view = useMemo(() => getTodayView(data, nowMs, timeZone), [data, nowMs, timeZone]);
   const nextDoseKey = useHeldValue(view.nextDose?.key, isHeld);
+  const cardData = useHeldValue(data, isHeld);
   const nextDose = [...view.carriedOverDoses, ...view.doses].find(({ key }) => key === nextDoseKey);
 
   // From a tap until the user leaves the screen the card does not shrink, so a shorter one does not pull the list up.
@@ -44,7 +45,7 @@ export function TodayDoses({ data, nowMs, isHeld, onBeforeLog }: TodayDosesProps
         }}
       >
         {nextDose ? (
-          <NextDoseCard data={data} nowMs={nowMs} dose={nextDose} counts={view.counts} onLog={logDose} />
+          <NextDoseCard data={cardData} nowMs={nowMs} dose={nextDose} counts={view.counts} onLog={logDose} />
         ) : (
           <DayEndCard data={data} view={view} />
         )}
