@@ -1,10 +1,12 @@
 import { range } from 'es-toolkit/math';
 
-import { createLogChange, createTestHousehold, fetchStored } from '../../dev/testing/emulatorHouseholds';
+import { createChange, createLogChange, createTestHousehold, fetchStored } from '../../dev/testing/emulatorHouseholds';
 import type { Dose } from '../../src/domain/doses/dose';
 import { getDoseAddress } from '../../src/domain/doses/doseEntry';
+import { commitChanges } from '../src/changes/commitChanges';
 import { isFirstLog } from '../src/changes/latestLogs';
 import { getReference } from '../src/database/collections';
+import { runTransaction } from '../src/database/transactions';
 
 /** The same dose under another `slotId`, which only the cache or a query can connect with its log. */
 function moveDose(dose: Dose): Dose {
@@ -21,7 +23,7 @@ async function removeCache(householdId: string) {
   await getReference('revisions', householdId).set({ revision });
 }
 
-it("needs no query for the next day's dose", async () => {
+it("knows the next day's dose as unlogged", async () => {
   const { householdId, owner, getDose } = await createTestHousehold();
 
   await owner.submit(createLogChange(getDose(2)));
@@ -74,12 +76,19 @@ it("keeps another dose's log that has the same slotId", async () => {
   expect(await fetchStored('doseLogs', getDose().slotId)).toMatchObject({ logId: firstChange.changeId });
 });
 
-it("refuses a log during the cascade of a cached medication's pet", async () => {
-  const { data, owner, petId, getDose } = await createTestHousehold();
-  await owner.submit(createLogChange(getDose(2)), { type: 'deletePet', petId });
-  for (const medication of Object.values(data.medications)) {
-    await getReference('medications', medication.id).set(medication);
-  }
+it('finds a log on a date with more logs than the cache holds', async () => {
+  const { owner, getDose } = await createTestHousehold();
+  await owner.submit(createLogChange(getDose()));
+  await owner.submit(...range(13).map((index) => createLogChange({ ...getDose(), doseTimeId: `extra-${index}` })));
+
+  expect(await owner.submit(createLogChange(moveDose(getDose())))).toEqual(['conflict']);
+});
+
+it("refuses a cached medication's log between its pet's deletion and the cascade", async () => {
+  const { householdId, owner, petId, getDose } = await createTestHousehold();
+  await owner.submit(createLogChange(getDose(2)));
+  const batch = { householdId, userId: owner.userId, changes: [createChange({ type: 'deletePet', petId })] };
+  await runTransaction((transaction) => commitChanges(transaction, batch));
 
   expect(await owner.submit(createLogChange(getDose(1)))).toEqual(['medicationNotFound']);
 });
