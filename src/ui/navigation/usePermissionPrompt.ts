@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 
+import { getScheduleTimeZone } from '../../domain/household';
 import { hasScheduledMedication } from '../../domain/householdData';
 import { getLocalDate } from '../../domain/time';
 import { useAppState, useClient } from '../hooks';
@@ -20,9 +21,9 @@ export function usePermissionPrompt(stage: SessionStage, isNavigationReady: bool
     if (!isSetUp || !isNavigationReady || !isPromptPendingRef.current) return;
     isPromptPendingRef.current = false;
 
-    const { data, nowMs, notificationPermission } = store.getState();
+    const { data, nowMs, deviceTimeZone, notificationPermission } = store.getState();
     if (!data || notificationPermission !== 'undetermined' || navigationRef.getCurrentRoute()?.name !== 'Today') return;
-    const today = getLocalDate(nowMs, data.household.timeZone);
+    const today = getLocalDate(nowMs, getScheduleTimeZone(data.household, deviceTimeZone));
     if (hasScheduledMedication(data, today)) navigationRef.navigate('NotificationPermission');
   }, [isSetUp, isNavigationReady, store]);
 }

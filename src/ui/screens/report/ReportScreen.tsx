@@ -90,20 +90,18 @@ function ReportForm({ pet }: { pet: Pet }): ReactElement {
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
   const { hasReportExport } = usePlan();
-  if (!hasReportExport) {
-    return (
-      <Screen title={TITLE}>
-        <LockedState
-          {...RESTRICTION_TEXTS.reportExport}
-          illustration={<Illustration scene="records" />}
-          onSeePlans={() => navigation.navigate('Plans', { restriction: 'reportExport' })}
-        />
-      </Screen>
-    );
-  }
+  const renderLockedState = (pet: Pet): ReactElement => (
+    <Screen title={TITLE} subtitle={pet.name}>
+      <LockedState
+        {...RESTRICTION_TEXTS.reportExport}
+        illustration={<Illustration scene="records" species={pet.species} />}
+        onSeePlans={() => navigation.navigate('Plans', { restriction: 'reportExport' })}
+      />
+    </Screen>
+  );
   return (
     <PetGuard petId={route.params.petId} title={TITLE}>
-      {(pet) => <ReportForm pet={pet} />}
+      {(pet) => (hasReportExport ? <ReportForm pet={pet} /> : renderLockedState(pet))}
     </PetGuard>
   );
 }

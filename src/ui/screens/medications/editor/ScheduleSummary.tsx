@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 
 import type { DoseGap } from '../../../../domain/doses/doseGaps';
-import { formatDuration, type Formatter } from '../../../../domain/format';
+import { formatDuration, NO_BREAK_SPACE, type Formatter } from '../../../../domain/format';
 import { getMedicationPreview, type MedicationPreview } from '../../../../domain/forms/medicationPreview';
 import type { Medication } from '../../../../domain/medications/medication';
 import { summarizeSchedule } from '../../../../domain/medications/scheduleText';
@@ -22,7 +22,7 @@ function describeNextDoses({ schedule, nextSlots }: MedicationPreview, today: Lo
     const timeTexts = slots.map(({ scheduledAt }) => formatter.formatTime(scheduledAt));
     return `${describeDay(date, today, formatter)} at ${timeTexts.join(', ')}`;
   });
-  return `Next: ${dayTexts.join(' · ')}`;
+  return `Next: ${dayTexts.join(`${NO_BREAK_SPACE}· `)}`;
 }
 
 /** `Tomorrow 00:00 is only 1 h after the previous dose.` */
