@@ -82,7 +82,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<ProcessS
     env: await createCliEnvironment(temporaryDirectory),
     stdio: ['ignore', 'pipe', 'pipe'],
     // A second SIGINT aborts the data export, so the terminal's Ctrl-C must not reach the CLI directly.
-    detached: true,
+    detached: dataDirectory !== undefined,
   });
   const stop = async (): Promise<void> => {
     await emulators.stop();
