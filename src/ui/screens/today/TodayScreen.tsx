@@ -72,7 +72,7 @@ const TodayContent = memo(function TodayContent(props: TodayContentProps): React
   );
 });
 
-/** Each row reads its own entries, so a tap paints that row first. The rest follows in one deferred render. */
+/** `DoseControls` reads its entries from the store, so a tap paints them first. The rest follows in a deferred render. */
 export function TodayScreen(): ReactElement {
   const { isHeld, startHold } = useLayoutHold();
   const isSyncBannerVisible = useIsSyncBannerVisible();
